@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_RECORDS, type CollectionKey, type Records } from '@/domain/records';
+import type { Storage } from '@/infrastructure/storage';
+import { Refusal, Vault, type RefusalReason } from '@/infrastructure/vault';
+
+export type SaveResult = 'saved' | RefusalReason;
+
+export type RecordsState = Records & {
+  isLoaded: boolean;
+  hasUnread: boolean;
+  hasNewer: boolean;
+  repaired: CollectionKey[];
+};
+
+export type RecordsStore = {
+  state: StoreApi<RecordsState>;
+  /** Runs after all earlier work, and shows the outcome only once it is stored. */
+  enqueue(work: (vault: Vault) => Promise<void> | void): Promise<SaveResult>;
+  deleteAll(): Promise<SaveResult>;
+};
+
+export function createRecordsStore(storage: Storage): RecordsStore {
+  const vault = new Vault(storage);
+  const state = createStore<RecordsState>(() => ({
+    ...DEFAULT_RECORDS,
+    isLoaded: false,
+    hasUnread: false,
+    hasNewer: false,
+    repaired: [],
+  }));
+  let queue: Promise<unknown> = Promise.resolve();
+  let timesCleared = 0;
+
+  function enqueue(work: (vault: Vault) => Promise<void> | void): Promise<SaveResult> {
+    const clearedWhenAsked = timesCleared;
+    const result = queue.then(async (): Promise<SaveResult> => {
+      // Work that waited behind "Delete all data" would bring records back.
+      if (timesCleared !== clearedWhenAsked) return 'storage';
+      try {
+        await work(vault);
+        return 'saved';
+      } catch (error) {
+        return error instanceof Refusal ? error.reason : 'storage';
+      } finally {
+        const { records, hasUnread, hasNewer, repaired } = vault;
+        state.setState({ ...records, isLoaded: true, hasUnread, hasNewer, repaired: [...repaired] });
+      }
+    });
+    queue = result;
+    return result;
+  }
+
+  const deleteAll = (): Promise<SaveResult> =>
+    enqueue(async () => {
+      await vault.clear();
+      timesCleared++;
+    });
+
+  return { state, enqueue, deleteAll };
+}
