@@ -199,6 +199,15 @@ describe('deleting all data', () => {
     expect(app.shown()).toMatchObject({ ...DEFAULT_RECORDS, repaired: [] });
   });
 
+  it('reports success to both taps of a double tap, and can be done again', async () => {
+    const disk = testDisk({ overtime: THREE });
+    const app = await openStore(disk);
+    expect(await Promise.all([app.deleteAll(), app.deleteAll()])).toEqual(['saved', 'saved']);
+    expect(await app.saveSwap(swap('a'))).toBe('saved');
+    await app.deleteAll();
+    expect(disk.values.size).toBe(0);
+  });
+
   it('reports a failure and shows what is left', async () => {
     const disk = testDisk({ overtime: THREE, swaps: stored([swap('a')]) });
     const app = await openStore(disk);

@@ -31,6 +31,7 @@ export function createRecordsStore(storage: Storage): RecordsStore {
   }));
   let queue: Promise<unknown> = Promise.resolve();
   let timesCleared = 0;
+  let deleting: Promise<SaveResult> | undefined;
 
   function enqueue(work: (vault: Vault) => Promise<void> | void): Promise<SaveResult> {
     const clearedWhenAsked = timesCleared;
@@ -51,11 +52,12 @@ export function createRecordsStore(storage: Storage): RecordsStore {
     return result;
   }
 
+  // A second tap shares the first one's outcome. Queued behind it, it would be reported as a failure.
   const deleteAll = (): Promise<SaveResult> =>
-    enqueue(async () => {
+    (deleting ??= enqueue(async () => {
       await vault.clear();
       timesCleared++;
-    });
+    }).finally(() => (deleting = undefined)));
 
   return { state, enqueue, deleteAll };
 }
