@@ -1,0 +1,1 @@
+export { DeleteAllForm as default } from '@/features/settings/delete-all-form';

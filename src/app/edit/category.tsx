@@ -1,0 +1,1 @@
+export { CategoryForm as default } from '@/features/settings/category-form';

@@ -1,0 +1,1 @@
+export { CourtForm as default } from '@/features/court/court-form';

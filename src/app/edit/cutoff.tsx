@@ -1,0 +1,1 @@
+export { CutoffForm as default } from '@/features/settings/cutoff-form';

@@ -1,0 +1,1 @@
+export { DayForm as default } from '@/features/day/day-form';

@@ -1,0 +1,1 @@
+export { OvertimeForm as default } from '@/features/overtime/overtime-form';

@@ -1,0 +1,1 @@
+export { SwapForm as default } from '@/features/swaps/swap-form';

@@ -1,0 +1,1 @@
+export { OvertimeLogScreen as default } from '@/features/overtime/overtime-log-screen';

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { Field, type FieldProps, type TextValue } from '@/design-system/field';
+import { allowedDates, isIsoDate } from '@/domain/dates';
+import { hoursAndMinutes } from '@/domain/hours';
+import { parseHours } from '@/domain/parse-hours';
+import { effectiveShift } from '@/domain/schedule';
+import { useToday } from '@/store/clock';
+import { useSchedule } from '@/store/records';
+
+import { PickerInput } from './picker-input';
+import { ShiftTag } from './shift-look';
+
+type Props = FieldProps & TextValue & { testID?: string };
+
+export function PickerField({
+  label,
+  aside,
+  hint,
+  error,
+  ...input
+}: Props & { mode: 'date' | 'time' }): ReactNode {
+  const today = useToday();
+  return (
+    <Field {...{ label, aside, hint, error }}>
+      <PickerInput
+        label={label}
+        invalid={!!error}
+        range={input.mode === 'date' ? allowedDates(today) : undefined}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+/** A record's date, with that day's shift beside it. */
+export function RecordDateField(props: Omit<Props, 'label'>): ReactNode {
+  const schedule = useSchedule();
+  const shift = isIsoDate(props.value) && <ShiftTag shift={effectiveShift(schedule, props.value)} />;
+  return <PickerField mode="date" label="Date" aside={shift} {...props} />;
+}
+
+/** Says how typed hours were read. */
+export function hoursEcho(typed: string): string {
+  const { hours } = parseHours(typed);
+  return hours === undefined ? 'For example 2.5 or 2:30' : hoursAndMinutes(hours);
+}

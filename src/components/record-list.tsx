@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/list-row';
+import { Text } from '@/design-system/text';
+import { color, space } from '@/design-system/tokens';
+
+export type RecordGroup<Item> = { title: string; total?: string; records: readonly Item[] };
+
+type Line<Item> = { group: RecordGroup<Item> } | { record: Item; place: RowPlace };
+type Props<Item> = {
+  groups: RecordGroup<Item>[];
+  Row: ComponentType<RowPlace & { record: Item; showDate: boolean }>;
+  header?: ReactElement;
+  emptyHint: string;
+};
+
+export function RecordList<Item extends { id: string }>({
+  groups,
+  Row,
+  header,
+  emptyHint,
+}: Props<Item>): ReactNode {
+  const lines = groups
+    .filter(({ records }) => records.length > 0)
+    .flatMap((group): Line<Item>[] => [
+      { group },
+      ...group.records.map((record, index, all) => ({ record, place: placeAmong(index, all) })),
+    ]);
+  return (
+    <FlashList
+      data={lines}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      drawDistance={120}
+      // Otherwise an entry added at the top would be hidden above the fold.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}
+      getItemType={(line) => ('group' in line ? 'group' : 'record')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text centered tint={color.quiet} style={styles.hint}>
+          {emptyHint}
+        </Text>
+      }
+      renderItem={({ item }) =>
+        'group' in item ? (
+          <View style={styles.group}>
+            <SectionTitle title={item.group.title}>
+              {!!item.group.total && <Text kind="label">{item.group.total}</Text>}
+            </SectionTitle>
+          </View>
+        ) : (
+          <Row showDate record={item.record} {...item.place} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  group: { paddingTop: space.lg, paddingBottom: space.sm },
+  hint: { paddingVertical: space.xxl },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { showDialog } from '@/design-system/dialog';
+
+/** Asks before unsaved input is left behind. Returns the way to leave without being asked. */
+export function useLeaveGuard(hasUnsavedInput: boolean): (leave: () => void) => void {
+  const navigation = useNavigation();
+  const [exit, setExit] = useState<{ leave: () => void }>();
+  const isGuarded = hasUnsavedInput && !exit;
+
+  usePreventRemove(isGuarded, async ({ data }) => {
+    const discard = await showDialog({
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      destructive: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isGuarded) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [isGuarded]);
+
+  // Leaving waits for the render that lifts the guard.
+  const leaveNow = useEffectEvent(() => exit?.leave());
+  useEffect(() => leaveNow(), [exit]);
+  return (leave) => setExit({ leave });
+}

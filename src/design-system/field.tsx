@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useAnnounced } from './announce';
+import { layout } from './layout';
+import { Text, typeStyles } from './text';
+import { color, radius, size, space } from './tokens';
+
+export type FieldProps = {
+  label: string;
+  optional?: boolean;
+  aside?: ReactNode;
+  hint?: string;
+  error?: string;
+};
+export type TextValue = { value: string; onChange: (value: string) => void; onBlur?: () => void };
+
+export function Field({
+  label,
+  optional,
+  aside,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  const announced = useAnnounced(error);
+  const message = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <View style={layout.spread}>
+        <Text kind="label">
+          {label}
+          {optional && <Text kind="caption"> optional</Text>}
+        </Text>
+        {aside}
+      </View>
+      {children}
+      <View {...announced}>
+        {!!message && (
+          <Text kind="caption" tint={error ? color.danger : undefined}>
+            {message}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+type InputProps = TextValue & { label: string; invalid?: boolean } & Omit<TextInputProps, keyof TextValue>;
+
+export function Input({ label, invalid, onChange, onBlur, style, ...props }: InputProps): ReactNode {
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      onChangeText={onChange}
+      onBlur={() => onBlur?.()}
+      autoComplete="off"
+      keyboardAppearance="dark"
+      placeholderTextColor={color.quiet}
+      selectionColor={color.primary}
+      style={[
+        typeStyles.body,
+        fieldStyles.box,
+        props.multiline && styles.multiline,
+        invalid && fieldStyles.invalid,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function TextField({
+  label,
+  optional,
+  aside,
+  hint,
+  error,
+  ...input
+}: FieldProps & InputProps): ReactNode {
+  return (
+    <Field {...{ label, optional, aside, hint, error }}>
+      <Input label={label} invalid={!!error} {...input} />
+    </Field>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    minHeight: size.button,
+    minWidth: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: color.control,
+    backgroundColor: color.card,
+  },
+  invalid: { borderColor: color.danger },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+export type OverlayProps = { label: string; onClose: () => void; children: ReactNode };
+
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PickerField, RecordDateField } from '@/components/fields';
+import { RecordForm } from '@/components/record-form';
+import { ConflictBadges } from '@/components/record-rows';
+import { MissingRecord, useFormRecord } from '@/components/use-form-record';
+import { COURT_STATUS_NAMES } from '@/content/wording';
+import { ChipGroup } from '@/design-system/choices';
+import { TextField } from '@/design-system/field';
+import { isClockTime } from '@/domain/clock';
+import { isIsoDate } from '@/domain/dates';
+import { courtSchema } from '@/domain/form-schemas';
+import { textOrNothing, tidyName } from '@/domain/names';
+import { COURT_STATUSES } from '@/domain/records';
+import { useToday } from '@/store/clock';
+import { actions } from '@/store/records';
+
+const STATUSES = COURT_STATUSES.map((value) => ({ value, label: COURT_STATUS_NAMES[value] }));
+
+export function CourtForm(): ReactNode {
+  const { id, date, stored, isMissing } = useFormRecord('court');
+  const today = useToday();
+  if (isMissing) return <MissingRecord />;
+  return (
+    <RecordForm
+      title={stored ? 'Edit court date' : 'Add court date'}
+      schema={courtSchema(today)}
+      initialValues={{
+        date: stored?.date ?? date,
+        time: stored?.time ?? '09:00',
+        caseRef: stored?.caseRef ?? '',
+        location: stored?.location ?? '',
+        note: stored?.note ?? '',
+        status: stored?.status ?? 'scheduled',
+      }}
+      save={(court) =>
+        actions.saveCourtDate({
+          id,
+          ...court,
+          caseRef: tidyName(court.caseRef),
+          location: textOrNothing(court.location),
+          note: textOrNothing(court.note),
+        })
+      }
+      removal={
+        stored && { question: 'Delete this court date?', remove: () => actions.deleteRecord('court', id) }
+      }
+    >
+      {(bind) => {
+        const court = { date: bind('date').value, time: bind('time').value, status: bind('status').value };
+        return (
+          <>
+            <RecordDateField {...bind('date')} />
+            <View>
+              <PickerField mode="time" label="Time" {...bind('time')} />
+              <View aria-live="polite">
+                {isIsoDate(court.date) && isClockTime(court.time) && <ConflictBadges court={court} />}
+              </View>
+            </View>
+            <TextField label="Case reference" autoCorrect={false} {...bind('caseRef')} />
+            <TextField optional label="Court or location" {...bind('location')} />
+            <ChipGroup label="Status" choices={STATUSES} {...bind('status')} />
+            <TextField optional multiline label="Note" {...bind('note')} />
+          </>
+        );
+      }}
+    </RecordForm>
+  );
+}
