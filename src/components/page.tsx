@@ -82,7 +82,12 @@ export function PageBody({ children, ref }: { children: ReactNode; ref?: Ref<Scr
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  tabHeader: {
+    minHeight: 64,
+    alignContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   pushedHeader: {
     minHeight: 60,
     flexDirection: 'row',

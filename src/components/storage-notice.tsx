@@ -33,7 +33,8 @@ function Problem(): ReactNode {
   const wasRepaired = !hasUnread && repaired.length > 0;
   let message = 'Some records were saved by a newer version. Update the app to see them.';
   if (hasUnread)
-    message = 'Some records could not be read. Nothing is saved until they can be, so that none are lost.';
+    message =
+      'Some records could not be read. Nothing is saved until they can be, so that none are lost. If Retry does not help, close the app and open it again.';
   if (wasRepaired)
     message = `Some saved data was damaged and has been set aside: ${repaired.map((key) => COLLECTION_NAMES[key]).join(', ')}. The rest is unchanged.`;
   return (

@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
+    paddingVertical: 6,
   },
   card: { padding: space.md, gap: space.sm, borderColor: color.control },
   chosen: { borderColor: color.selectedBorder, backgroundColor: color.selected },

@@ -35,6 +35,6 @@ export function MonthPages({
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, width: '100%' },
+  page: { flexGrow: 1, width: '100%', overflow: 'hidden' },
   aside: { position: 'absolute', top: 0, bottom: 0 },
 });

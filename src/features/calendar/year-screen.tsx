@@ -84,7 +84,7 @@ export function YearScreen(): ReactNode {
     Math.trunc(Number(useLocalSearchParams<{ year?: string }>().year)) || yearOf(today),
   );
   const year = Math.min(Math.max(asked, yearOf(range.first)), yearOf(range.last));
-  const width = useWindowDimensions().width < 360 ? '48%' : '32%';
+  const width = useWindowDimensions().width < 360 ? '47%' : '31%';
   const months = monthsOfYear(year);
   const { shifts, hours } = scheduledTotals(schedule, months.flatMap(datesOfMonth));
   return (

@@ -1,5 +1,5 @@
 import { twelveHoursFrom, type ClockTime } from '@/domain/clock';
-import { earlierOf, isIsoDate, laterOf, localDateOf, type IsoDate } from '@/domain/dates';
+import { earlierOf, isIsoDate, laterOf, localDateOf, monthOf, type IsoDate } from '@/domain/dates';
 import { hoursAsTyped } from '@/domain/hours';
 import { parseCycleLength } from '@/domain/input-rules';
 import { parseHours } from '@/domain/parse-hours';
@@ -80,7 +80,7 @@ export function firstDayToMark(draft: Draft): IsoDate {
 
 /** A worked-out cycle start fills this month, and whatever months a replaced first rotation filled. */
 export function latestCycleStart({ today, present, replaces }: Draft): IsoDate {
-  const monthStart = `${today.slice(0, 7)}-01`;
+  const monthStart = `${monthOf(today)}-01`;
   return present && replaces && !present.effectiveFrom
     ? earlierOf(monthStart, firstDayOf(present))
     : monthStart;

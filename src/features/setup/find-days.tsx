@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ChipGroup } from '@/design-system/choices';
 import { Text } from '@/design-system/text';
 import { dayFromToday, fullDate, monthAndDay, weekdayAbbreviation } from '@/domain/date-text';
-import { consecutiveDates, inWeeks, type IsoDate } from '@/domain/dates';
+import { consecutiveDates, dayOfMonth, inWeeks, type IsoDate } from '@/domain/dates';
 import { DAYS_TO_MARK } from '@/domain/find-my-days';
 import { crewIndexesByLetter, hasNightCrews } from '@/domain/templates';
 import { useRecords } from '@/store/records';
@@ -49,7 +49,7 @@ export function FindDays({ draft, change }: StepProps): ReactNode {
       role: 'checkbox',
       'aria-checked': isMarked,
       'aria-label': fullDate(date),
-      number: Number(date.slice(8)),
+      number: dayOfMonth(date),
       caption: weekdayAbbreviation(date),
       shift: isMarked ? duty : 'off',
       onPress: () =>
