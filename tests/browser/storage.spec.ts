@@ -1,0 +1,87 @@
+import { expect, test } from './fixtures';
+import { User } from './user';
+
+const SAVE_FAILED = 'Could not save – try again';
+
+test('a failed save keeps the form, and the retry makes one entry and one category', async ({
+  user,
+  page,
+}) => {
+  await user.open();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key !== 'overtime') return setItem.call(this, key, value);
+      Storage.prototype.setItem = setItem;
+      throw new Error('The disk is busy');
+    };
+  });
+  await user.press('Add overtime');
+  await user.radio('+ New').tap();
+  await user.fill({ Hours: '3', 'New category': 'Standby', Note: 'Storm' });
+  await user.press('Save');
+  await expect(user.text(SAVE_FAILED)).toBeVisible();
+  await expect(user.field('Note')).toHaveValue('Storm');
+  await user.save();
+  expect(await user.stored('overtime')).toMatchObject([{ hours: 3, note: 'Storm' }]);
+  expect(await user.stored('categories')).toHaveLength(6);
+});
+
+test('a full quota fails the save until there is room', async ({ user, page }) => {
+  await user.open();
+  await page.evaluate(() => {
+    let filler = '';
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size));
+        filler += 'x'.repeat(size);
+      } catch {
+        // A smaller piece may still fit.
+      }
+    }
+  });
+  await user.press('Add overtime');
+  await user.fill({ Hours: '3' });
+  await user.press('Save');
+  await expect(user.text(SAVE_FAILED)).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await user.save();
+  await user.seesDay('2026-01-13', '24-hour tour, 3 h overtime');
+});
+
+test('two tabs see and keep each other’s entries', async ({ user, context }) => {
+  const other = new User(await context.newPage());
+  for (const tab of [user, other]) {
+    await tab.open();
+    await tab.press('Add overtime');
+  }
+  await user.save({ Hours: '1' });
+  await other.save({ Hours: '2' });
+  for (const tab of [user, other]) await tab.seesDay('2026-01-13', '24-hour tour, 3 h overtime');
+});
+
+test('a corrupt document is set aside, and the user is told once', async ({ user, page }) => {
+  const damaged = '{"version":1,"data":[{"id":"a","da';
+  await user.open();
+  await page.evaluate((text) => localStorage.setItem('overtime', text), damaged);
+  await page.reload();
+  await expect(user.text('damaged and has been set aside: overtime')).toBeVisible();
+  await user.press('OK');
+  await expect(user.text('damaged')).toBeHidden();
+  await page.reload();
+  await user.seesShifts('T..T');
+  await expect(user.text('damaged')).toBeHidden();
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain(damaged);
+});
+
+test('a document from a newer version is never written over', async ({ user, page }) => {
+  await user.open();
+  await page.evaluate(() => localStorage.setItem('overtime', '{"version":2,"data":"later"}'));
+  await page.reload();
+  await expect(user.text('Update the app to see them.')).toBeVisible();
+  await user.press('Add overtime');
+  await user.fill({ Hours: '1' });
+  await user.press('Save');
+  await expect(user.text('Update the app to change them.')).toBeVisible();
+  expect(await user.stored('overtime')).toBe('later');
+});
