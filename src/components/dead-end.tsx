@@ -6,10 +6,12 @@ import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
 import { Heading, Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
+import { currentRecords } from '@/store/records';
 
 type Props = { title: string; message: string; action?: string; onAction?: () => void };
 
-const goHome = (): void => router.dismissTo('/');
+// The calendar's route does not exist until a rotation does.
+const goHome = (): void => router.dismissTo(currentRecords().rotation.length > 0 ? '/' : '/setup');
 
 export function DeadEnd({
   title,

@@ -58,13 +58,11 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   const leaveUnasked = useLeaveGuard(form.dirty && !destructive);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      body.current?.scrollResponderScrollNativeHandleToKeyboard(
-        TextInput.State.currentlyFocusedInput(),
-        KEYBOARD_CLEARANCE,
-        true,
-      ),
-    );
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      // None has focus when the keyboard belongs to a native picker.
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) body.current?.scrollResponderScrollNativeHandleToKeyboard(input, KEYBOARD_CLEARANCE, true);
+    });
     return () => subscription.remove();
   }, []);
 
