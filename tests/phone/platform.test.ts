@@ -1,0 +1,155 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import {
+  day,
+  heading,
+  launch,
+  nativePicker,
+  pick,
+  press,
+  pressSystemBack,
+  rotationOf,
+  settle,
+  stored,
+  tap,
+  type,
+  WINDOW,
+} from './support/app';
+
+const records = { rotation: rotationOf('24-48') };
+
+if (Platform.OS === 'android') {
+  describe('the system Back button', () => {
+    it('steps the wizard back with its input kept, then leaves the app', async () => {
+      await launch();
+      await press(screen.getByTestId('template-kelly'));
+      await pick('Cycle start', '2027-01-02T12:00');
+      await tap('Continue');
+
+      expect(await pressSystemBack()).toBe(true);
+      expect(screen.getByLabelText('Cycle start')).toHaveTextContent('Sat, Jan 2, 2027');
+      expect(await pressSystemBack()).toBe(true);
+      expect(heading('Which rotation do you work?')).toBeVisible();
+      expect(await pressSystemBack()).toBe(false);
+      expect(await stored('rotation')).toBeUndefined();
+    });
+
+    it('asks before it discards input, and closes the question without discarding', async () => {
+      await launch({ records, route: '/day/2027-01-04' });
+      await tap('Add overtime');
+      await type('Hours', '3');
+      await pressSystemBack();
+      expect(heading('Discard changes?')).toBeVisible();
+
+      await pressSystemBack();
+      expect(heading('Discard changes?')).toBeNull();
+      expect(screen.getByLabelText('Hours')).toHaveDisplayValue('3');
+
+      await pressSystemBack();
+      await tap('Discard');
+      expect(screen.getByTestId('day-detail')).toBeVisible();
+    });
+  });
+}
+
+describe('the native picker', () => {
+  it('reports the local date, and closes itself only where it is a dialog', async () => {
+    await launch({ records, route: '/edit/court' });
+    await pick('Date', '2027-03-14T23:30');
+    expect(screen.getByLabelText('Date')).toHaveTextContent('Sun, Mar 14, 2027');
+    expect(nativePicker() === undefined).toBe(Platform.OS === 'android');
+  });
+});
+
+describe.each([1, 2])('at font scale %d', (fontScale) => {
+  const entry = {
+    id: 'o',
+    date: '2027-01-04',
+    hours: 2,
+    categoryId: 'court',
+    createdAt: '2027-01-05T12:00:00Z',
+  };
+
+  it.each([
+    ['/year?year=2027', /^2027$/],
+    ['/overtime', /^Mon, Jan 4/],
+    ['/categories', /^Holdover$/],
+    ['/edit/category', /^Save$/],
+    ['/edit/cutoff', /^12:00$/],
+    ['/change-rotation', /^Which rotation/],
+  ])('%s opens', async (route, text) => {
+    await launch({ records: { ...records, overtime: [entry] }, route, fontScale });
+    expect(screen.getAllByText(text)[0]).toBeVisible();
+  });
+});
+
+describe('large text', () => {
+  it('turns the month into a list of weeks whose days open', async () => {
+    await launch({ records, fontScale: 2 });
+    expect(screen.getAllByRole('heading', { name: /^Week of/ })).toHaveLength(6);
+    expect(screen.getAllByTestId(/^day-2027-01/)).toHaveLength(31);
+    expect(day('2027-01-04')).toHaveTextContent(/24-hour tour/);
+    await press(day('2027-01-04'));
+    expect(screen.getByTestId('day-detail')).toBeVisible();
+  });
+
+  it('keeps the grid below a font scale of 1.4', async () => {
+    await launch({ records, fontScale: 1.3 });
+    expect(screen.queryByText(/^Week of/)).toBeNull();
+    expect(day('2027-01-04')).toBeVisible();
+  });
+});
+
+describe('the save bar', () => {
+  const KEYBOARD_HEIGHT = 300;
+  const frame = () =>
+    screen.UNSAFE_getByType(KeyboardAvoidingView).find((node) => String(node.type) === 'View');
+
+  /** The room between the Save button and the bottom of the screen. Jest has no layout to measure. */
+  const clearance = (): number =>
+    [frame(), screen.getByTestId('bottom-bar')].reduce(
+      (sum, view) => sum + Number(StyleSheet.flatten(view.props.style).paddingBottom ?? 0),
+      0,
+    );
+
+  async function moveKeyboard(action: 'Show' | 'Hide'): Promise<void> {
+    const height = action === 'Show' ? KEYBOARD_HEIGHT : 0;
+    const endCoordinates = { screenX: 0, screenY: WINDOW.height - height, width: WINDOW.width, height };
+    act(() => {
+      for (const tense of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did'])
+        DeviceEventEmitter.emit(`keyboard${tense}${action}`, {
+          endCoordinates,
+          duration: 0,
+          easing: 'keyboard',
+        });
+    });
+    await settle();
+  }
+
+  it.each(['overtime', 'court', 'swap'])(
+    'clears the home bar and the keyboard in the %s form',
+    async (form) => {
+      await launch({ records, route: `/edit/${form}` });
+      fireEvent(frame(), 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...WINDOW } } });
+      await settle();
+      const atRest = clearance();
+      expect(atRest).toBeGreaterThan(initialWindowMetrics!.insets.bottom);
+
+      await moveKeyboard('Show');
+      expect(clearance()).toBeGreaterThan(KEYBOARD_HEIGHT);
+      expect(clearance()).toBeLessThanOrEqual(KEYBOARD_HEIGHT + 16);
+
+      await moveKeyboard('Hide');
+      expect(clearance()).toBe(atRest);
+    },
+  );
+
+  it("scrolls to no field when the keyboard is a native picker's", async () => {
+    await launch({ records, route: '/edit/court' });
+    await moveKeyboard('Show');
+    // The real method throws when it is given no input.
+    expect(ScrollView.prototype.scrollResponderScrollNativeHandleToKeyboard).not.toHaveBeenCalled();
+  });
+});
