@@ -52,6 +52,11 @@ module.exports = defineConfig([
   ...expo
     .filter(({ files }) => files?.includes('**/*.ts'))
     .map((config) => ({ ...config, files: ['**/*.mts'] })),
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+  {
+    files: ['tests/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 
   layerRules('app', noStorage),
   ...FEATURES.map((feature) =>
