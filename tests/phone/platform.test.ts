@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import {
@@ -82,6 +84,34 @@ describe.each([1, 2])('at font scale %d', (fontScale) => {
   ])('%s opens', async (route, text) => {
     await launch({ records: { ...records, overtime: [entry] }, route, fontScale });
     expect(screen.getAllByText(text)[0]).toBeVisible();
+  });
+});
+
+describe('a swipe', () => {
+  async function swipe(translationX: number): Promise<void> {
+    const detector = screen.UNSAFE_getByType(GestureDetector);
+    const page = detector.find((node) => String(node.type) === 'View' && 'onLayout' in node.props);
+    fireEvent(page, 'layout', { nativeEvent: { layout: WINDOW } });
+    act(() =>
+      fireGestureHandler(detector.props.gesture, [
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX, velocityX: 0 },
+      ]),
+    );
+    await settle();
+  }
+
+  it('turns the month when it is long enough, and stops at the start of the range', async () => {
+    await launch({ records });
+    for (const [distance, month] of [
+      [-20, 'January'],
+      [-200, 'February'],
+      [200, 'January'],
+      [200, 'January'],
+    ] as const) {
+      await swipe(distance);
+      expect(screen.getByTestId('month-title')).toHaveTextContent(`${month} 2027`);
+    }
   });
 });
 
