@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { startTransition, useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
 
 import { MonthPages, type PagerProps } from './month-pages';
 
@@ -16,8 +16,32 @@ export function MonthPager(props: PagerProps): ReactNode {
     return () => cancelAnimationFrame(frame);
   }, []);
   return swipe ? (
-    <swipe.default {...props} />
+    <DragIsNoClick>
+      <swipe.default {...props} />
+    </DragIsNoClick>
   ) : (
     <MonthPages month={props.month} range={props.range} slot={0} />
+  );
+}
+
+const CLICK_SLOP = 12;
+
+/** A mouse that drags the month ends on the day it started on, which the browser would report as a click. */
+function DragIsNoClick({ children }: { children: ReactNode }): ReactNode {
+  const pressedAt = useRef(0);
+  return (
+    <div
+      style={{ display: 'contents' }}
+      onPointerDownCapture={({ clientX }) => {
+        pressedAt.current = clientX;
+      }}
+      onClickCapture={(event) => {
+        // A click made by a key has no position, and a `detail` of 0.
+        if (event.detail > 0 && Math.abs(event.clientX - pressedAt.current) > CLICK_SLOP)
+          event.stopPropagation();
+      }}
+    >
+      {children}
+    </div>
   );
 }
