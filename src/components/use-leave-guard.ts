@@ -25,9 +25,19 @@ export function useLeaveGuard(hasUnsavedInput: boolean): (leave: () => void) => 
   useEffect(() => {
     if (Platform.OS !== 'web' || !isGuarded) return;
     const ask = (event: Event): void => event.preventDefault();
+    // The router lets the browser's Back button past `usePreventRemove`, so it is turned into our own Back.
+    const askOnBack = (event: NavigateEvent): void => {
+      if (event.navigationType !== 'traverse' || !event.cancelable || !navigation.isFocused()) return;
+      event.preventDefault();
+      navigation.goBack();
+    };
     window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [isGuarded]);
+    window.navigation?.addEventListener('navigate', askOnBack);
+    return () => {
+      window.removeEventListener('beforeunload', ask);
+      window.navigation?.removeEventListener('navigate', askOnBack);
+    };
+  }, [isGuarded, navigation]);
 
   // Leaving waits for the render that lifts the guard.
   const leaveNow = useEffectEvent(() => exit?.leave());
