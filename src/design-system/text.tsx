@@ -9,6 +9,8 @@ const face = (weight: string, fontSize: number, lineHeight: number): TextStyle =
   lineHeight,
   color: color.text,
   flexShrink: 1,
+  // Lets a browser break a word that is longer than its row.
+  minWidth: 0,
 });
 
 export const typeStyles = StyleSheet.create({
