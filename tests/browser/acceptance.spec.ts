@@ -126,8 +126,9 @@ test.beforeEach(({ user }) => user.open());
 
 for (const [name, flow] of Object.entries(FLOWS)) test(`check ${name}`, ({ user }) => flow(user));
 
-test('check 11: offline', async ({ user, context }) => {
+test('check 11: offline', async ({ user, page, context }) => {
   test.setTimeout(180_000);
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   for (const [name, flow] of Object.entries(FLOWS)) {
     await test.step(name, async () => {

@@ -31,9 +31,9 @@ export class User {
     for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
   }
 
-  /** Loads a route and waits for the parts of the app that arrive after the first paint. */
   async open(route = '/'): Promise<void> {
-    await this.page.goto(route, { waitUntil: 'networkidle' });
+    await this.page.goto(route);
+    await expect(this.page.getByRole('heading', { level: 1 })).toBeVisible();
   }
 
   async setUp(template: TemplateId, cycleStart: string, crew = 'A'): Promise<void> {
@@ -66,6 +66,11 @@ export class User {
     await this.fill({ 'Type DELETE to confirm': 'DELETE' });
     await this.press('Delete everything');
     await expect(this.heading('Which rotation do you work?')).toBeVisible();
+  }
+
+  /** The grid is drawn anew, and can be swiped, once the swipe libraries have arrived. */
+  async waitForSwipe(): Promise<void> {
+    await expect(this.page.locator('[style*="touch-action: pan-y"] [inert]').first()).toBeAttached();
   }
 
   async seesMonth(title: string): Promise<void> {

@@ -1,0 +1,172 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+
+import { TEXT_LIMITS } from '../../src/domain/input-rules';
+import type { Records } from '../../src/domain/records';
+import { expect, NIGHTS, test } from './fixtures';
+import type { User } from './user';
+
+const date = '2026-01-15';
+const stamp = `${date}T12:00:00.000Z`;
+const longest = (kind: keyof typeof TEXT_LIMITS): string => 'W'.repeat(TEXT_LIMITS[kind]);
+const note = longest('note');
+
+/** One day that has everything, with every text as wide as it may be. */
+const CROWDED: Partial<Records> = {
+  ...NIGHTS,
+  overrides: { [date]: { date, shift: 'training', label: longest('dayLabel'), updatedAt: stamp } },
+  categories: [
+    { id: 'long', name: longest('category'), archived: false },
+    { id: 'old', name: 'Parade', archived: true },
+  ],
+  overtime: [{ id: 'a', date, hours: 23.75, categoryId: 'long', note, createdAt: stamp }],
+  court: [
+    {
+      id: 'a',
+      date,
+      time: '09:00',
+      caseRef: longest('caseRef'),
+      location: longest('location'),
+      note,
+      status: 'scheduled',
+    },
+  ],
+  swaps: [
+    {
+      id: 'a',
+      date,
+      colleague: longest('colleague'),
+      direction: 'iCovered',
+      hours: 47.75,
+      isPayback: true,
+      note,
+    },
+  ],
+};
+
+/** Each view's route, and the buttons and radios to tap there. */
+const VIEWS: Record<string, [route: string, ...taps: (string | RegExp)[]]> = {
+  calendar: ['/'],
+  legend: ['/', 'Legend'],
+  year: ['/year'],
+  day: [`/day/${date}`],
+  'day form': [`/edit/day?date=${date}`],
+  'overtime form': ['/edit/overtime?id=a', '+ New'],
+  'discard question': ['/edit/overtime', '2 h', 'Back'],
+  'delete question': ['/edit/category?id=long', 'Delete'],
+  'log by year': ['/overtime', 'Year'],
+  'log by dates': ['/overtime', 'Dates'],
+  'court list': ['/court'],
+  'court form': ['/edit/court?id=a'],
+  'swap list': ['/swaps'],
+  'swap form': ['/edit/swap'],
+  summary: ['/summary'],
+  'month chooser': ['/summary', 'January 2026'],
+  settings: ['/settings'],
+  categories: ['/categories'],
+  'category form': ['/edit/category'],
+  'cutoff form': ['/edit/cutoff'],
+  'delete all': ['/delete-all'],
+  'wizard rotations': ['/change-rotation'],
+  'wizard own cycle': ['/change-rotation', "My rotation isn't listed", 'Pitman'],
+  'wizard start': ['/change-rotation', /^Pitman/],
+  'wizard find my days': ['/change-rotation', /^Pitman/, "I don't know this date", 'Continue'],
+  'wizard crews': ['/change-rotation', /^Pitman/, 'Continue'],
+  'unknown route': ['/nowhere'],
+};
+
+/** Text that runs out of the window, or out of the control that holds it. */
+const clippedText = (page: Page): Promise<string[]> =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
+      .filter((text) => text.textContent && text.checkVisibility() && !text.closest('[inert]'))
+      .filter((text) => {
+        const range = document.createRange();
+        range.selectNodeContents(text);
+        const { left, right } = range.getBoundingClientRect();
+        const room = (text.closest('button, [tabindex="0"]') ?? document.body).getBoundingClientRect();
+        return left < Math.max(0, room.left) - 1 || right > Math.min(innerWidth, room.right) + 1;
+      })
+      .map((text) => text.textContent.slice(0, 40)),
+  );
+
+test.describe('at 320 wide with the longest texts, axe finds nothing and no text clips', () => {
+  test.use({ records: CROWDED, viewport: { width: 320, height: 640 } });
+
+  for (const [name, [route, ...taps]] of Object.entries(VIEWS)) {
+    test(name, async ({ user, page }) => {
+      await user.open(route);
+      for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
+      // The legacy mode runs in the page itself, which is faster and misses only frames.
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      expect
+        .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)))
+        .toEqual([]);
+      expect(await clippedText(page)).toEqual([]);
+    });
+  }
+});
+
+test.describe('by keyboard alone', () => {
+  const MOST_STOPS = 70;
+
+  /** Tabs to the control, checks that its focus shows, and presses the key. */
+  async function reach({ page }: User, control: Locator, key = 'Enter'): Promise<void> {
+    await expect(control).toBeEnabled();
+    const hasFocus = () => control.evaluate((element) => element === document.activeElement);
+    for (let stop = 0; stop < MOST_STOPS && !(await hasFocus()); stop++) await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+    await expect(control).not.toHaveCSS('outline-style', 'none');
+    await page.keyboard.press(key);
+  }
+
+  test.describe('from first launch', () => {
+    test.use({ records: {} });
+
+    test('setup, overtime and a day edit', async ({ user }) => {
+      await user.open();
+      await reach(user, user.part('template-kelly'));
+      await reach(user, user.button('Continue'));
+      await reach(user, user.part('crew-A'));
+      await user.waitForSwipe();
+      await reach(user, user.day('2026-01-14'));
+      await expect(user.part('day-detail')).toBeVisible();
+      await reach(user, user.button('Add overtime'));
+      await reach(user, user.field('Hours'), '3');
+      await reach(user, user.radio('Callback'), 'Space');
+      await reach(user, user.button('Save'));
+      await expect(user.button(/^Callback/)).toContainText('3 h');
+      await reach(user, user.button('Edit day'));
+      await reach(user, user.radio('Training'), 'Space');
+      await reach(user, user.button('Save'));
+      await expect(user.button('Revert to pattern')).toBeVisible();
+      await reach(user, user.button('Back'));
+      await user.seesDay('2026-01-14', 'Training, edited, 3 h overtime');
+    });
+  });
+
+  test('a court date and a swap', async ({ user }) => {
+    await user.open('/court');
+    await reach(user, user.button('Add court date'));
+    await reach(user, user.field('Case reference'), '7');
+    await reach(user, user.button('Save'));
+    await reach(user, user.tab('Swaps'));
+    await reach(user, user.button('Add swap'));
+    await reach(user, user.field('Colleague'), 'J');
+    await reach(user, user.field('Hours'), '4');
+    await reach(user, user.checkbox('This is a payback'), 'Space');
+    await reach(user, user.button('Save'));
+    await reach(user, user.button('Not now'));
+    await expect(user.button(/^J/)).toContainText('Payback');
+    expect(await user.stored('court')).toMatchObject([{ caseRef: '7' }]);
+  });
+
+  test('a dialog takes the focus, closes on Escape and gives it back', async ({ user, page }) => {
+    await user.open();
+    await reach(user, user.button('Legend'));
+    await expect(user.dialog().locator(':focus')).toHaveCount(1);
+    await page.keyboard.press('Escape');
+    await expect(user.dialog()).toBeHidden();
+    await expect(user.button('Legend')).toBeFocused();
+  });
+});

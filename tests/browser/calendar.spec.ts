@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import type { User } from './user';
+
+const SWIPE = { y: 480, left: 60, right: 330, steps: 10 };
+
+async function swipeByTouch(page: Page, from: number, to: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE.steps; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: from + ((to - from) * step) / SWIPE.steps, y: SWIPE.y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function swipeByMouse(page: Page, from: number, to: number): Promise<void> {
+  await page.mouse.move(from, SWIPE.y);
+  await page.mouse.down();
+  await page.mouse.move(to, SWIPE.y, { steps: SWIPE.steps });
+  await page.mouse.up();
+}
+
+async function seesWholeMonth(user: User, title: string): Promise<void> {
+  await user.seesMonth(title);
+  await expect(user.days().first()).toBeInViewport({ ratio: 0.9 });
+  await expect(user.days().last()).toBeInViewport({ ratio: 0.9 });
+}
+
+for (const [pointer, swipe] of Object.entries({ finger: swipeByTouch, mouse: swipeByMouse })) {
+  test(`a swipe by ${pointer} turns the month, stops at the range and opens no day`, async ({
+    user,
+    page,
+  }) => {
+    await user.open();
+    await user.waitForSwipe();
+    await swipe(page, SWIPE.right, SWIPE.left);
+    await seesWholeMonth(user, 'February 2026');
+    for (let turn = 0; turn < 2; turn++) {
+      await swipe(page, SWIPE.left, SWIPE.right);
+      await seesWholeMonth(user, 'January 2026');
+    }
+    await expect(page).toHaveURL('/');
+    // Chromium makes no click of a touch that follows a flick this closely.
+    await user.day('2026-01-16').click();
+    await expect(user.heading('Friday, January 16')).toBeVisible();
+  });
+}
+
+test('ten quick taps on Next land on the right month', async ({ user, page }) => {
+  await user.open();
+  const { x, y } = (await user.button('Next month').boundingBox())!;
+  for (let tap = 0; tap < 10; tap++) await page.touchscreen.tap(x + 20, y + 20);
+  await seesWholeMonth(user, 'November 2026');
+  await expect(user.days()).toHaveCount(30);
+});
+
+test('months off screen are hidden from screen readers and the keyboard', async ({ user, page }) => {
+  await user.open();
+  await user.press('Next month');
+  await user.waitForSwipe();
+  await expect(page.getByTestId('day-2026-03-01')).toBeAttached();
+  await expect(user.days()).toHaveCount(28);
+  await user.day('2026-02-28').focus();
+  await page.keyboard.press('Tab');
+  await expect(user.tab('Calendar')).toBeFocused();
+});
+
+test('the year view totals a year and opens a month', async ({ user }) => {
+  await user.open();
+  await user.press('January 2026');
+  await expect(user.text('122 shifts · 2928 h scheduled')).toBeVisible();
+  await expect(user.button('Previous year')).toBeDisabled();
+  await user.press('Next year');
+  await expect(user.button('Next year')).toBeDisabled();
+  await user.press(/^December 2027/);
+  await user.day('2027-12-31').tap();
+  await expect(user.heading('Fri, Dec 31, 2027')).toBeVisible();
+});
+
+test.describe('November 2026', () => {
+  test.use({ now: '2026-11-10T12:00:00-05:00' });
+
+  test('with weeks from Monday, the 1st ends the first of six rows, which fit the screen', async ({
+    user,
+  }) => {
+    await user.open('/settings');
+    await user.radio('Monday').tap();
+    await expect(user.radio('Monday')).toBeChecked();
+    await user.open();
+    await user.waitForSwipe();
+    await seesWholeMonth(user, 'November 2026');
+    const cells = await user.days().evaluateAll((days) => days.map((day) => day.getBoundingClientRect()));
+    expect(new Set(cells.map(({ y }) => y)).size).toBe(6);
+    expect(cells[0]!.x).toBe(Math.max(...cells.map(({ x }) => x)));
+  });
+});
+
+for (const [route, title] of [
+  ['/nowhere', 'Page not found'],
+  ['/day/2026-02-30', 'No such date'],
+  ['/day/2028-01-01', 'No such date'],
+  ['/edit/overtime?id=gone', 'Not found'],
+] as const) {
+  test(`${route} gets a message and a way home`, async ({ user }) => {
+    await user.open(route);
+    await expect(user.heading(title)).toBeVisible();
+    await user.press('Go to the calendar');
+    await user.seesMonth('January 2026');
+  });
+}
