@@ -85,3 +85,27 @@ test('a document from a newer version is never written over', async ({ user, pag
   await expect(user.text('Update the app to change them.')).toBeVisible();
   expect(await user.stored('overtime')).toBe('later');
 });
+
+test('after a failed read nothing is saved until a retry finds the records', async ({ user, page }) => {
+  await user.open();
+  await user.press('Add overtime');
+  await user.save({ Hours: '1' });
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === 'overtime' && !('isMended' in window)) throw new Error('The disk is busy');
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await user.press('Add overtime');
+  await user.fill({ Hours: '2' });
+  await user.press('Save');
+  await expect(user.text(SAVE_FAILED)).toBeVisible();
+  await page.evaluate(() => Object.assign(window, { isMended: true }));
+  await user.text(SAVE_FAILED).click();
+  await user.press('Retry');
+  await expect(user.text('Some records could not be read.')).toBeHidden();
+  await user.save();
+  await user.seesDay('2026-01-13', '24-hour tour, 3 h overtime');
+});

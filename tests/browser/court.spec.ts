@@ -1,0 +1,42 @@
+import { expect, NIGHTS, test } from './fixtures';
+
+const DUTY = 'On duty this day';
+const REST = 'Morning after night/24h tour';
+
+test.use({ records: NIGHTS });
+
+test('the form names the conflicts as it is filled in', async ({ user }) => {
+  const conflicts = user.text(new RegExp(`${DUTY}|${REST}`));
+  await user.open('/edit/court');
+  await user.fill({ Date: '2026-01-06', Time: '09:00' });
+  await expect(conflicts).toHaveText([DUTY, REST]);
+  await user.fill({ Time: '14:00' });
+  await expect(conflicts).toHaveText([DUTY]);
+  await user.radio('Cancelled').tap();
+  await expect(conflicts).toHaveCount(0);
+});
+
+test('a conflict follows the morning cutoff, and the day edit offered after a swap', async ({ user }) => {
+  await user.open('/court');
+  await user.press('Add court date');
+  await user.save({ Date: '2026-01-16', Time: '12:00', 'Case reference': 'CR-1' });
+  await user.tab('Calendar').tap();
+  await user.seesDay('2026-01-16', 'Off, court date');
+
+  await user.tab('Settings').tap();
+  await user.press(/^Morning-after window/);
+  await user.save({ 'Ends at': '13:00' });
+  await user.tab('Calendar').tap();
+  await user.seesDay('2026-01-16', 'Off, court conflict');
+
+  await user.day('2026-01-15').tap();
+  await user.press('Add swap');
+  await user.fill({ Colleague: 'Smith', Hours: '12' });
+  await user.press('Save');
+  await user.answer('Edit day');
+  await user.radio('Off').tap();
+  await user.save();
+  await user.press('Back');
+  await user.seesDay('2026-01-15', 'Off, edited, swap');
+  await user.seesDay('2026-01-16', 'Off, court date');
+});
