@@ -43,5 +43,5 @@ export function RecordDateField(props: Omit<Props, 'label'>): ReactNode {
 /** Says how typed hours were read. */
 export function hoursEcho(typed: string): string {
   const { hours } = parseHours(typed);
-  return hours === undefined ? 'For example 2.5 or 2:30' : hoursAndMinutes(hours);
+  return hours === undefined ? 'For example 2.5' : hoursAndMinutes(hours);
 }

@@ -5,6 +5,7 @@ import { CONFLICT_MESSAGES, COURT_STATUS_NAMES, joined, SWAP_DIRECTION_NAMES } f
 import { layout } from '@/design-system/layout';
 import { ListRow, type RowPlace } from '@/design-system/list-row';
 import { Pill } from '@/design-system/pill';
+import { Text } from '@/design-system/text';
 import { space } from '@/design-system/tokens';
 import { categoryName } from '@/domain/categories';
 import { courtConflicts } from '@/domain/court';
@@ -51,7 +52,6 @@ export function CourtRow({ record, showDate, ...place }: Props<CourtDate>): Reac
     showDate && shortDate(record.date),
     record.location,
     record.status !== 'scheduled' && COURT_STATUS_NAMES[record.status],
-    record.note,
   ]);
   return (
     <ListRow
@@ -63,6 +63,7 @@ export function CourtRow({ record, showDate, ...place }: Props<CourtDate>): Reac
       {...place}
     >
       <ConflictBadges court={record} />
+      {!!record.note && <Text kind="caption">{record.note}</Text>}
     </ListRow>
   );
 }

@@ -17,6 +17,8 @@ export type Draft = {
   templateId?: RotationPlan['templateId'];
   ownBase?: TemplateId;
   ownLength: string;
+  /** Until the user sets a length, it follows the rotation that the cycle starts from. */
+  hasChosenLength: boolean;
   /** Always the longest cycle, so that shortening it loses no tap. */
   ownDays: CycleShift[];
   cycleStart: string;
@@ -41,6 +43,7 @@ export function newDraft(today: IsoDate, present?: Rotation): Draft {
     present,
     templateId: present?.templateId,
     ownLength: String(resolved?.template.id === 'custom' ? resolved.cycle.length : 7),
+    hasChosenLength: present?.templateId === 'custom',
     ownDays: repeatedTo(resolved?.template.id === 'custom' ? resolved.cycle : ['off'], CYCLE_LENGTH.max),
     cycleStart: present?.cycleStart ?? today,
     starts: resolved?.starts ?? { day: '07:00', night: '19:00', t24: '07:00' },

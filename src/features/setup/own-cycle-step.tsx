@@ -35,9 +35,15 @@ export const cycleTiles = (
   );
 
 export function OwnCycleStep({ draft, change }: StepProps): ReactNode {
+  const setLength = (ownLength: string): void => change({ ownLength, hasChosenLength: true });
+  const startFrom = (ownBase: Draft['ownBase']): void => {
+    const base = ownBase && TEMPLATES[ownBase].cycle;
+    const ownLength = base && !draft.hasChosenLength ? String(base.length) : draft.ownLength;
+    change({ ownBase, ownLength, ownDays: repeatedTo(base ?? ['off'], CYCLE_LENGTH.max) });
+  };
   const step = (direction: number): void => {
     const days = (parseCycleLength(draft.ownLength) ?? CYCLE_LENGTH.min) + direction;
-    change({ ownLength: String(Math.min(CYCLE_LENGTH.max, Math.max(CYCLE_LENGTH.min, days))) });
+    setLength(String(Math.min(CYCLE_LENGTH.max, Math.max(CYCLE_LENGTH.min, days))));
   };
   const turn = (index: number): void =>
     change({ ownDays: draft.ownDays.map((shift, day) => (day === index ? shiftAfter(shift) : shift)) });
@@ -49,20 +55,10 @@ export function OwnCycleStep({ draft, change }: StepProps): ReactNode {
         stepName="One day"
         value={draft.ownLength}
         error={cycleLengthRule(draft.ownLength)}
-        onChange={(ownLength) => change({ ownLength })}
+        onChange={setLength}
         onStep={step}
       />
-      <ChipGroup
-        label="Start from"
-        choices={BASES}
-        value={draft.ownBase}
-        onChange={(ownBase) =>
-          change({
-            ownBase,
-            ownDays: repeatedTo(ownBase ? TEMPLATES[ownBase].cycle : ['off'], CYCLE_LENGTH.max),
-          })
-        }
-      />
+      <ChipGroup label="Start from" choices={BASES} value={draft.ownBase} onChange={startFrom} />
       <Text kind="caption">Tap a day to step through off, day, night and 24h.</Text>
       <TileGrid label="Your cycle" rows={cycleTiles(draft, (index) => ({ onPress: () => turn(index) }))} />
     </>
