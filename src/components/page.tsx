@@ -64,7 +64,7 @@ export function PushedPage({
     <PageFrame {...frame}>
       <View style={styles.pushedHeader}>
         <IconButton bare icon="back" label="Back" onPress={goBack} />
-        <Heading level={1} kind="heading" centered style={layout.fill}>
+        <Heading level={1} kind="heading" centered maxFontSizeMultiplier={1.4} style={layout.fill}>
           {title}
         </Heading>
       </View>

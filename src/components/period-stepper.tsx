@@ -34,7 +34,7 @@ type StepperProps = {
 function Stepper({ unit, title, testID, isFirst, isLast, onStep, onTitlePress }: StepperProps): ReactNode {
   const announced = useAnnounced(title);
   const text = (
-    <Text kind="heading" centered testID={testID}>
+    <Text kind="heading" centered maxFontSizeMultiplier={1.25} testID={testID}>
       {title}
     </Text>
   );

@@ -107,6 +107,50 @@ test.describe('at 320 wide with the longest texts, axe finds nothing and no text
   }
 });
 
+/** A browser has no font scale, so this doubles the text that a phone would, and tells the app so. */
+async function doubleFontSize(page: Page): Promise<void> {
+  await page.route('**/entry-*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1', 'fontScale:2'),
+    });
+  });
+  await page.addInitScript(() => {
+    const { insertRule } = CSSStyleSheet.prototype;
+    // Text of 11/14 does not scale.
+    const doubled = (rule: string) =>
+      rule.replace(/(font-size|line-height):(?!1[14]px)(\d+)px/, (_, name, size) => `${name}:${size * 2}px`);
+    CSSStyleSheet.prototype.insertRule = function (rule, index) {
+      return insertRule.call(this, doubled(rule), index);
+    };
+  });
+}
+
+test.describe('at 320 wide and twice the font size', () => {
+  test.use({ records: CROWDED, viewport: { width: 320, height: 640 } });
+
+  test('the month is a week list opened at today', async ({ user, page }) => {
+    await doubleFontSize(page);
+    await user.open();
+    await expect(page.getByRole('heading', { name: 'Week of Jan 11' })).toHaveCSS('font-size', '30px');
+    await expect(page.getByText('· Today')).toBeInViewport();
+  });
+
+  test('no text clips', async ({ user, page }) => {
+    test.slow();
+    await doubleFontSize(page);
+    // The year's small months are a picture, which keeps its size.
+    for (const [name, [route, ...taps]] of Object.entries(VIEWS).filter(
+      ([view]) => !/year$|question/.test(view),
+    )) {
+      await user.open(route);
+      for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
+      expect.soft(await clippedText(page), name).toEqual([]);
+    }
+  });
+});
+
 test.describe('by keyboard alone', () => {
   const MOST_STOPS = 70;
 
@@ -159,6 +203,22 @@ test.describe('by keyboard alone', () => {
     await reach(user, user.button('Not now'));
     await expect(user.button(/^J/)).toContainText('Payback');
     expect(await user.stored('court')).toMatchObject([{ caseRef: '7' }]);
+  });
+
+  test('the summary, the overtime log and settings', async ({ user }) => {
+    await user.open('/summary');
+    await reach(user, user.part('summary-overtime'));
+    await reach(user, user.radio('Year'), 'Space');
+    await expect(user.button('Next year')).toBeVisible();
+    await reach(user, user.button('Back'));
+    await reach(user, user.tab('Settings'));
+    await reach(user, user.radio('Monday'), 'Space');
+    await expect(user.radio('Monday')).toBeChecked();
+    await reach(user, user.button('Delete all data'));
+    await reach(user, user.field('Type DELETE to confirm'), 'D');
+    await user.page.keyboard.type('ELETE');
+    await reach(user, user.button('Delete everything'));
+    await expect(user.part('template-kelly')).toBeVisible();
   });
 
   test('a dialog takes the focus, closes on Escape and gives it back', async ({ user, page }) => {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/design-system/text';
@@ -28,7 +28,8 @@ export function WeekdayRow(): ReactNode {
 }
 
 export const MonthGrid = memo(function MonthGrid({ month }: { month: IsoMonth }): ReactNode {
-  const records = useAllRecords();
+  // A save shows on its own screen first; the months behind it catch up afterwards.
+  const records = useDeferredValue(useAllRecords());
   const today = useToday();
   const isNarrow = useWindowDimensions().width < ICON_WIDTH;
   return inWeeks(datesOfMonth(month), records.settings.weekStartsOn).map((week, row) => (

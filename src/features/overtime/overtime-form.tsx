@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { hoursEcho, RecordDateField } from '@/components/fields';
@@ -17,7 +17,7 @@ import { OVERTIME_HOURS, steppedOvertime } from '@/domain/input-rules';
 import { textOrNothing } from '@/domain/names';
 import { parseHours } from '@/domain/parse-hours';
 import { useToday } from '@/store/clock';
-import { actions, useAllRecords, useRecords } from '@/store/records';
+import { actions, currentRecords, useRecords } from '@/store/records';
 
 type Values = Record<'date' | 'hours' | 'categoryId' | 'newCategory' | 'note', string>;
 
@@ -55,7 +55,8 @@ function HoursFields({ bind, entryId }: { bind: Bind<Values>; entryId: string })
 
 export function OvertimeForm(): ReactNode {
   const { id, date, stored, isMissing } = useFormRecord('overtime');
-  const { categories, overtime } = useAllRecords();
+  const categories = useRecords((records) => records.categories);
+  const [lastUsed] = useState(() => lastUsedCategoryId(categories, currentRecords().overtime));
   const today = useToday();
   if (isMissing) return <MissingRecord />;
 
@@ -70,7 +71,7 @@ export function OvertimeForm(): ReactNode {
   const initialValues: Values = {
     date: stored?.date ?? date,
     hours: stored ? hoursAsTyped(stored.hours) : '',
-    categoryId: stored?.categoryId ?? lastUsedCategoryId(categories, overtime) ?? NEW_CATEGORY,
+    categoryId: stored?.categoryId ?? lastUsed ?? NEW_CATEGORY,
     newCategory: '',
     note: stored?.note ?? '',
   };

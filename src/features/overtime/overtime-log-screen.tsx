@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { startTransition, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CategoryBreakdown } from '@/components/category-breakdown';
@@ -38,7 +38,7 @@ function NoteSearch({ onChange }: { onChange: (search: string) => void }): React
       value={text}
       onChange={(typed) => {
         setText(typed);
-        onChange(typed);
+        startTransition(() => onChange(typed));
       }}
     />
   );
@@ -48,18 +48,20 @@ export function OvertimeLogScreen(): ReactNode {
   const records = useAllRecords();
   const today = useToday();
   const asked = `${useLocalSearchParams<{ month?: string }>().month}-01`;
-  const range = recordedRange(records, today);
+  const range = useMemo(() => recordedRange(records, today), [records, today]);
   const [period, setPeriod] = useState<LogPeriod>({
     kind: 'month',
     month: clampMonth(monthOf(isIsoDate(asked) ? asked : today), range),
     dates: { first: plusDays(today, -13), last: today },
   });
   const [categoryId, setCategoryId] = useState<string>();
-  const [typedSearch, setSearch] = useState('');
-  const search = useDeferredValue(typedSearch);
+  const [search, setSearch] = useState('');
 
-  const dates = datesOfPeriod(period, today);
-  const inPeriod = dates ? newestFirst(overtimeWithin(records.overtime, dates)) : [];
+  const dates = useMemo(() => datesOfPeriod(period, today), [period, today]);
+  const inPeriod = useMemo(
+    () => (dates ? newestFirst(overtimeWithin(records.overtime, dates)) : []),
+    [records.overtime, dates],
+  );
   const entries = filterOvertime(inPeriod, { categoryId, search });
   const months = overtimeByMonth(entries);
   const filterIds = new Set([undefined, ...inPeriod.map((entry) => entry.categoryId), categoryId]);
