@@ -49,11 +49,7 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
     initialValues,
     validationSchema: schema,
     validateOnMount: true,
-    onSubmit: (values) =>
-      commit(
-        () => save(values),
-        () => afterSave(values),
-      ),
+    onSubmit: submit,
   });
   const leaveUnasked = useLeaveGuard(form.dirty && !destructive);
 
@@ -65,6 +61,13 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
     });
     return () => subscription.remove();
   }, []);
+
+  function submit(values: Values): Promise<void> {
+    return commit(
+      () => save(values),
+      () => afterSave(values),
+    );
+  }
 
   async function commit(write: () => Promise<SaveResult>, leave: () => void): Promise<void> {
     if (isBusy.current) return;
@@ -105,7 +108,8 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
         tone={destructive ? 'danger' : 'primary'}
         label={saveLabel}
         disabled={!form.isValid}
-        onPress={form.submitForm}
+        // The form is already valid, and formik's own submit would validate and draw it twice more.
+        onPress={() => submit(form.values)}
       />
     </>
   );

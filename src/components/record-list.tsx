@@ -34,6 +34,8 @@ export function RecordList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       drawDistance={120}
+      // Each batch costs a layout pass before the list shows, and the default batch is two rows.
+      overrideProps={{ initialDrawBatchSize: 6 }}
       // Otherwise an entry added at the top would be hidden above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}

@@ -10,7 +10,7 @@ const DAY_MINUTES = 24 * 60;
 export const isClockTime = (value: unknown): value is ClockTime =>
   typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
-export const minutesOf = (time: ClockTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const minutesOf = (time: ClockTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 function timeAt(minutes: number): ClockTime {
   const ofDay = wrap(minutes, DAY_MINUTES);

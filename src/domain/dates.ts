@@ -8,14 +8,14 @@ export type WeekStart = 0 | 1;
 /** Both ends are included. */
 export type DateRange = { first: IsoDate; last: IsoDate };
 
-export const EARLIEST_DATE: IsoDate = '1970-01-01';
+const EARLIEST_DATE: IsoDate = '1970-01-01';
 
 const DAY_MS = 86_400_000;
 const DATE_SHAPE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 export const yearOf = (date: IsoDate | IsoMonth): number => Number(date.slice(0, 4));
 export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
-export const monthNumberOf = (date: IsoDate | IsoMonth): number => Number(date.slice(5, 7));
+const monthNumberOf = (date: IsoDate | IsoMonth): number => Number(date.slice(5, 7));
 export const dayOfMonth = (date: IsoDate): number => Number(date.slice(8));
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
