@@ -68,7 +68,7 @@ module.exports = defineConfig([
   layerRules('components', noStorage),
   layerRules('design-system', [
     noDeviceStorage,
-    forbid('^@/(?!design-system/|assets/|infrastructure/haptics$)', 'design-system/ uses only haptics.'),
+    forbid('^@/(?!design-system/|infrastructure/haptics$)', 'design-system/ uses only haptics.'),
   ]),
   layerRules('content', noStorage),
   layerRules('store', [noDeviceStorage]),

@@ -18,7 +18,6 @@ module.exports = {
       testMatch: ['<rootDir>/tests/phone/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/tests/phone/support/native-modules.ts'],
       moduleNameMapper: {
-        '^@/assets/(.*)$': '<rootDir>/assets/$1',
         '^@/(.*)$': '<rootDir>/src/$1',
       },
       transformIgnorePatterns: [

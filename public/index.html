@@ -5,7 +5,25 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#101214" />
     <title>%WEB_TITLE%</title>
+    <link rel="preload" href="/fonts/WantedSans-Medium.ttf" as="font" crossorigin />
+    <link rel="preload" href="/fonts/WantedSans-Bold.ttf" as="font" crossorigin />
+    <link rel="preload" href="/fonts/WantedSans-ExtraBold.ttf" as="font" crossorigin />
     <style>
+      @font-face {
+        font-family: WantedSansMedium;
+        src: url(/fonts/WantedSans-Medium.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: WantedSansBold;
+        src: url(/fonts/WantedSans-Bold.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: WantedSansExtraBold;
+        src: url(/fonts/WantedSans-ExtraBold.ttf);
+        font-display: swap;
+      }
       html,
       body,
       #root {

@@ -19,6 +19,6 @@ for (const weight of ['Medium', 'Bold', 'ExtraBold']) {
   const font = await subsetFont(await readFile(`${SOURCE}/ttf/${file}`), characters, {
     targetFormat: 'sfnt',
   });
-  await writeFile(`assets/fonts/${file}`, font);
+  await writeFile(`public/fonts/${file}`, font);
 }
-await copyFile(`${SOURCE}/OFL.txt`, 'assets/fonts/OFL.txt');
+await copyFile(`${SOURCE}/OFL.txt`, 'public/fonts/OFL.txt');

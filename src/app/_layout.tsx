@@ -1,4 +1,17 @@
-export { AppShell as default, CrashScreen as ErrorBoundary } from '@/features/shell/app-shell';
+import type { ReactNode } from 'react';
+
+import { SwipeDownload } from '@/features/calendar/month-pager';
+import { RootStack } from '@/features/shell/root-stack';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
 // Gives a directly opened route somewhere to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
+
+export default function Layout(): ReactNode {
+  return (
+    <RootStack>
+      <SwipeDownload />
+    </RootStack>
+  );
+}

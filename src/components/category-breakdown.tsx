@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/design-system/list-row';
+import { Figure } from '@/design-system/card-row';
 import { color, space } from '@/design-system/tokens';
 import { hoursText } from '@/domain/hours';
 import type { CategoryTotal } from '@/domain/overtime';

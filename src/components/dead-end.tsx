@@ -40,6 +40,10 @@ export function NoSuchDate(): ReactNode {
   );
 }
 
+export function MissingRecord(): ReactNode {
+  return <DeadEnd title="Not found" message="This entry has been deleted." />;
+}
+
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', padding: space.xl, backgroundColor: color.page },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Field, type FieldProps, type TextValue } from '@/design-system/field';
+import { Field, TextField, type FieldProps, type TextValue } from '@/design-system/field';
 import { allowedDates, isIsoDate } from '@/domain/dates';
 import { hoursAndMinutes } from '@/domain/hours';
 import { parseHours } from '@/domain/parse-hours';
@@ -41,7 +41,19 @@ export function RecordDateField(props: Omit<Props, 'label'>): ReactNode {
 }
 
 /** Says how typed hours were read. */
-export function hoursEcho(typed: string): string {
+export function hoursEcho(typed: string, example: string): string {
   const { hours } = parseHours(typed);
-  return hours === undefined ? 'For example 2.5' : hoursAndMinutes(hours);
+  return hours === undefined ? `For example ${example}` : hoursAndMinutes(hours);
+}
+
+/** A length such as 10 h 40 min has no exact decimal, so the keypad needs a colon. */
+export function ShiftHoursField(props: FieldProps & TextValue): ReactNode {
+  return (
+    <TextField
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      hint={hoursEcho(props.value, '12 or 10:40')}
+      {...props}
+    />
+  );
 }

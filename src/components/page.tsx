@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,21 @@ import { layout } from '@/design-system/layout';
 import { Heading } from '@/design-system/text';
 import { color, size, space } from '@/design-system/tokens';
 
+import { KEYBOARD_SCROLL_PROPS, useFieldAboveKeyboard } from './keyboard';
 import { goBack } from './navigation';
 import { StorageNotice } from './storage-notice';
 
-type FrameProps = { testID?: string; children: ReactNode };
+type FrameProps = { bar?: ReactNode; testID?: string; children: ReactNode };
 
 export function TabPage({
   title,
   actions,
   children,
-}: FrameProps & { title: string; actions?: ReactNode }): ReactNode {
+}: {
+  title: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[layout.fill, layout.column, { paddingTop: top }]}>
@@ -33,7 +38,7 @@ export function TabPage({
 }
 
 /** Keeps its content, and a bar fixed below it, clear of the safe areas and the keyboard. */
-export function PageFrame({ bar, testID, children }: FrameProps & { bar?: ReactNode }): ReactNode {
+export function PageFrame({ bar, testID, children }: FrameProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -55,11 +60,7 @@ export function PageFrame({ bar, testID, children }: FrameProps & { bar?: ReactN
   );
 }
 
-export function PushedPage({
-  title,
-  children,
-  ...frame
-}: FrameProps & { title: string; bar?: ReactNode }): ReactNode {
+export function PushedPage({ title, children, ...frame }: FrameProps & { title: string }): ReactNode {
   return (
     <PageFrame {...frame}>
       <View style={styles.pushedHeader}>
@@ -73,9 +74,11 @@ export function PushedPage({
   );
 }
 
-export function PageBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
+export function PageBody({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  useFieldAboveKeyboard(() => scroller.current);
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <ScrollView ref={scroller} {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.body}>
       {children}
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnounced } from '@/design-system/announce';
 import { IconButton } from '@/design-system/button';
 import { ChipGroup } from '@/design-system/choices';
-import { closeDialog, showDialog } from '@/design-system/dialog';
+import { closeDialog, openDialog } from '@/design-system/dialog';
 import { Icon } from '@/design-system/icon';
 import { layout } from '@/design-system/layout';
 import { Tappable } from '@/design-system/tappable';
@@ -12,7 +12,7 @@ import { Text } from '@/design-system/text';
 import { size, space } from '@/design-system/tokens';
 import { monthAbbreviation, monthAndYear } from '@/domain/date-text';
 import {
-  clampMonth,
+  hasMonth,
   monthOf,
   monthsOfYear,
   plusMonths,
@@ -73,7 +73,7 @@ export function YearStepper({ value, range, onChange }: Props<number>): ReactNod
 function MonthChooser({ value, range, onChange }: Props<IsoMonth>): ReactNode {
   const [year, setYear] = useState(yearOf(value));
   const choices = monthsOfYear(year)
-    .filter((month) => clampMonth(month, range) === month)
+    .filter((month) => hasMonth(range, month))
     .map((month) => ({ value: month, label: monthAbbreviation(month) }));
   return (
     <>
@@ -99,7 +99,7 @@ export function MonthStepper({
 }: Props<IsoMonth> & Pick<StepperProps, 'testID' | 'onTitlePress'>): ReactNode {
   const { value, range, onChange } = props;
   const choose = (): void =>
-    void showDialog({ title: 'Choose a month', content: <MonthChooser {...props} /> });
+    void openDialog({ title: 'Choose a month', content: <MonthChooser {...props} /> });
   return (
     <Stepper
       unit="month"

@@ -1,16 +1,16 @@
 import { useFormik, type FormikValues } from 'formik';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, TextInput, type ScrollView } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
 import type { AnyObjectSchema } from 'yup';
 
 import { Button } from '@/design-system/button';
-import { showDialog } from '@/design-system/dialog';
+import { openDialog } from '@/design-system/dialog';
 import { Text } from '@/design-system/text';
+import { formErrors } from '@/domain/form-schemas';
 import type { SaveResult } from '@/store/records-store';
 
 import { goBack } from './navigation';
 import { PageBody, PushedPage } from './page';
-import { reportSave } from './save-feedback';
+import { reportSave } from './report-save';
 import { useLeaveGuard } from './use-leave-guard';
 
 type Binding<Value> = { value: Value; onChange: (value: Value) => void; onBlur: () => void; error?: string };
@@ -28,9 +28,6 @@ type Props<Values> = {
   children: (bind: Bind<Values>) => ReactNode;
 };
 
-/** Room for the header, the save bar and a field's error. */
-const KEYBOARD_CLEARANCE = 230;
-
 export function RecordForm<Values extends FormikValues>(props: Props<Values>): ReactNode {
   const {
     title,
@@ -44,23 +41,15 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   } = props;
   const [initialValues] = useState(props.initialValues);
   const isBusy = useRef(false);
-  const body = useRef<ScrollView>(null);
   const form = useFormik<Values>({
     initialValues,
-    validationSchema: schema,
-    validateOnMount: true,
+    validateOnChange: false,
+    validateOnBlur: false,
     onSubmit: submit,
   });
+  // formik's own errors come a render after the values, which would leave Save open on a wrong form.
+  const errors = formErrors(schema, form.values);
   const leaveUnasked = useLeaveGuard(form.dirty && !destructive);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // None has focus when the keyboard belongs to a native picker.
-      const input = TextInput.State.currentlyFocusedInput();
-      if (input) body.current?.scrollResponderScrollNativeHandleToKeyboard(input, KEYBOARD_CLEARANCE, true);
-    });
-    return () => subscription.remove();
-  }, []);
 
   function submit(values: Values): Promise<void> {
     return commit(
@@ -81,17 +70,16 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
     message = 'This cannot be undone.',
     remove,
   }: NonNullable<typeof removal>): Promise<void> {
-    if (await showDialog({ title: question, message, confirm: 'Delete', destructive: true }))
+    if (await openDialog({ title: question, message, confirm: 'Delete', destructive: true }))
       await commit(remove, goBack);
   }
 
-  const errors = form.errors as Record<string, string | undefined>;
   const shownError = (name: string): string | undefined =>
     form.touched[name] || form.values[name] !== initialValues[name] ? errors[name] : undefined;
   const bind: Bind<Values> = (name) => ({
     value: form.values[name],
     onChange: (value) => void form.setFieldValue(name, value),
-    onBlur: () => void form.setFieldTouched(name, true, false),
+    onBlur: () => void form.setFieldTouched(name),
     error: shownError(name),
   });
   // Says why Save is blocked while the field at fault has not been visited.
@@ -107,15 +95,14 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
       <Button
         tone={destructive ? 'danger' : 'primary'}
         label={saveLabel}
-        disabled={!form.isValid}
-        // The form is already valid, and formik's own submit would validate and draw it twice more.
-        onPress={() => submit(form.values)}
+        disabled={Object.keys(errors).length > 0}
+        onPress={form.submitForm}
       />
     </>
   );
   return (
     <PushedPage title={title} bar={bar}>
-      <PageBody ref={body}>
+      <PageBody>
         {children(bind)}
         {removal && (
           <Button tone="danger" icon="trash" label="Delete" onPress={() => confirmRemoval(removal)} />

@@ -1,12 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/list-row';
+import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 
-export type RecordGroup<Item> = { title: string; total?: string; records: readonly Item[] };
+import { KEYBOARD_SCROLL_PROPS, useFieldAboveKeyboard } from './keyboard';
+
+type RecordGroup<Item> = { title: string; total?: string; records: readonly Item[] };
 
 type Line<Item> = { group: RecordGroup<Item> } | { record: Item; place: RowPlace };
 type Props<Item> = {
@@ -22,6 +24,8 @@ export function RecordList<Item extends { id: string }>({
   header,
   emptyHint,
 }: Props<Item>): ReactNode {
+  const list = useRef<FlashListRef<Line<Item>>>(null);
+  useFieldAboveKeyboard(() => list.current?.getNativeScrollRef());
   const lines = groups
     .filter(({ records }) => records.length > 0)
     .flatMap((group): Line<Item>[] => [
@@ -31,7 +35,8 @@ export function RecordList<Item extends { id: string }>({
   return (
     <FlashList
       data={lines}
-      keyboardShouldPersistTaps="handled"
+      ref={list}
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={styles.content}
       drawDistance={120}
       // Each batch costs a layout pass before the list shows, and the default batch is two rows.

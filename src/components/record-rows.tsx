@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { CONFLICT_MESSAGES, COURT_STATUS_NAMES, joined, SWAP_DIRECTION_NAMES } from '@/content/wording';
-import { layout } from '@/design-system/layout';
-import { ListRow, type RowPlace } from '@/design-system/list-row';
-import { Pill } from '@/design-system/pill';
+import { COURT_STATUS_NAMES, joined, SWAP_DIRECTION_NAMES } from '@/content/wording';
+import { CardRow, type RowPlace } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
-import { space } from '@/design-system/tokens';
 import { categoryName } from '@/domain/categories';
-import { courtConflicts } from '@/domain/court';
 import { shortDate, weekdayAndDate } from '@/domain/date-text';
 import { hoursText } from '@/domain/hours';
 import type { CourtDate, OvertimeEntry, SwapEntry } from '@/domain/records';
 import { colleagueName } from '@/domain/swaps';
-import { useRecords, useSchedule } from '@/store/records';
+import { useRecords } from '@/store/records';
 
+import { ConflictBadges, useConflictMessages } from './court-conflicts';
 import { openForm } from './navigation';
 
 type Props<Item> = RowPlace & { record: Item; showDate?: boolean };
@@ -22,7 +18,7 @@ type Props<Item> = RowPlace & { record: Item; showDate?: boolean };
 export function OvertimeRow({ record, showDate, ...place }: Props<OvertimeEntry>): ReactNode {
   const category = useRecords(({ categories }) => categoryName(categories, record.categoryId));
   return (
-    <ListRow
+    <CardRow
       icon="clock"
       title={category}
       detail={joined([showDate && weekdayAndDate(record.date), record.note])}
@@ -33,28 +29,15 @@ export function OvertimeRow({ record, showDate, ...place }: Props<OvertimeEntry>
   );
 }
 
-export function ConflictBadges({ court }: { court: Pick<CourtDate, 'date' | 'time' | 'status'> }): ReactNode {
-  const cutoff = useRecords(({ settings }) => settings.morningCutoff);
-  const conflicts = courtConflicts(useSchedule(), court, cutoff);
-  return (
-    conflicts.length > 0 && (
-      <View style={[layout.wrap, styles.badges]}>
-        {conflicts.map((conflict) => (
-          <Pill key={conflict} danger text={CONFLICT_MESSAGES[conflict]} />
-        ))}
-      </View>
-    )
-  );
-}
-
 export function CourtRow({ record, showDate, ...place }: Props<CourtDate>): ReactNode {
+  const conflicts = useConflictMessages(record);
   const detail = joined([
     showDate && shortDate(record.date),
     record.location,
     record.status !== 'scheduled' && COURT_STATUS_NAMES[record.status],
   ]);
   return (
-    <ListRow
+    <CardRow
       icon="court"
       title={record.caseRef}
       detail={detail}
@@ -62,9 +45,9 @@ export function CourtRow({ record, showDate, ...place }: Props<CourtDate>): Reac
       onPress={() => openForm('court', { id: record.id })}
       {...place}
     >
-      <ConflictBadges court={record} />
+      <ConflictBadges messages={conflicts} />
       {!!record.note && <Text kind="caption">{record.note}</Text>}
-    </ListRow>
+    </CardRow>
   );
 }
 
@@ -77,7 +60,7 @@ export function SwapRow({ record, showDate, ...place }: Props<SwapEntry>): React
     record.note,
   ]);
   return (
-    <ListRow
+    <CardRow
       icon="swap"
       title={colleague}
       detail={detail}
@@ -87,5 +70,3 @@ export function SwapRow({ record, showDate, ...place }: Props<SwapEntry>): React
     />
   );
 }
-
-const styles = StyleSheet.create({ badges: { marginTop: space.xs, gap: space.xs } });

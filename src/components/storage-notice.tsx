@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
-import { Text } from '@/design-system/text';
+import { Alert } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 import type { CollectionKey } from '@/domain/records';
 import { actions, useAllRecords, useRecords } from '@/store/records';
@@ -38,10 +38,8 @@ function Problem(): ReactNode {
   if (wasRepaired)
     message = `Some saved data was damaged and has been set aside: ${repaired.map((key) => COLLECTION_NAMES[key]).join(', ')}. The rest is unchanged.`;
   return (
-    <View role="alert" style={[layout.card, styles.notice]}>
-      <Text kind="caption" tint={color.text}>
-        {message}
-      </Text>
+    <View style={[layout.card, styles.notice]}>
+      <Alert kind="caption" tint={color.text} message={message} />
       <View style={layout.wrap}>
         {wasRepaired && <Button compact label="OK" onPress={actions.dismissRepairNotice} />}
         {hasUnread && <Button compact label="Retry" onPress={actions.load} />}

@@ -3,16 +3,20 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { showDialog } from '@/design-system/dialog';
+import { openDialog } from '@/design-system/dialog';
 
-/** Asks before unsaved input is left behind. Returns the way to leave without being asked. */
-export function useLeaveGuard(hasUnsavedInput: boolean): (leave: () => void) => void {
+/**
+ * Asks before unsaved input is left behind. While there is a `stepBack`, going back takes it instead.
+ * Returns the way to leave without being asked.
+ */
+export function useLeaveGuard(hasUnsavedInput: boolean, stepBack?: () => void): (leave: () => void) => void {
   const navigation = useNavigation();
   const [exit, setExit] = useState<{ leave: () => void }>();
-  const isGuarded = hasUnsavedInput && !exit;
+  const isGuarded = (hasUnsavedInput || !!stepBack) && !exit;
 
   usePreventRemove(isGuarded, async ({ data }) => {
-    const discard = await showDialog({
+    if (stepBack) return stepBack();
+    const discard = await openDialog({
       title: 'Discard changes?',
       message: 'What you entered has not been saved.',
       confirm: 'Discard',
@@ -41,6 +45,6 @@ export function useLeaveGuard(hasUnsavedInput: boolean): (leave: () => void) => 
 
   // Leaving waits for the render that lifts the guard.
   const leaveNow = useEffectEvent(() => exit?.leave());
-  useEffect(() => leaveNow(), [exit]);
+  useEffect(() => void leaveNow(), [exit]);
   return (leave) => setExit({ leave });
 }

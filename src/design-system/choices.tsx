@@ -9,7 +9,12 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 import { color, radius, size, space } from './tokens';
 
-export type Choice<Value> = { value: Value; label: string };
+type Choice<Value> = { value: Value; label: string };
+
+export const choicesOf = <Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+): Choice<Value>[] => values.map((value) => ({ value, label: labels[value] }));
 
 type ChipProps = {
   label: string;
@@ -91,6 +96,8 @@ export function ChoiceCard({
   return (
     <Tappable
       aria-label={spokenLabel}
+      aria-current={chosen}
+      accessibilityState={{ selected: chosen }}
       style={[styles.choice, styles.card, chosen && styles.chosen]}
       {...control}
     >

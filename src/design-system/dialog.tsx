@@ -27,7 +27,7 @@ export function closeDialog(confirmed = false): void {
 }
 
 /** Resolves to whether the user confirmed. */
-export function showDialog(question: Question): Promise<boolean> {
+export function openDialog(question: Question): Promise<boolean> {
   closeDialog();
   return new Promise((resolve) => useDialog.setState({ open: { ...question, resolve } }));
 }

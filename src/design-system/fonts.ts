@@ -1,7 +1,13 @@
-import type { FontSource } from 'expo-font';
+import { useFonts } from 'expo-font';
 
-export const FONT_FILES: Record<string, FontSource> = {
-  WantedSansMedium: require('@/assets/fonts/WantedSans-Medium.ttf'),
-  WantedSansBold: require('@/assets/fonts/WantedSans-Bold.ttf'),
-  WantedSansExtraBold: require('@/assets/fonts/WantedSans-ExtraBold.ttf'),
+const FONT_FILES = {
+  WantedSansMedium: require('../../public/fonts/WantedSans-Medium.ttf'),
+  WantedSansBold: require('../../public/fonts/WantedSans-Bold.ttf'),
+  WantedSansExtraBold: require('../../public/fonts/WantedSans-ExtraBold.ttf'),
 };
+
+/** Whether text can be drawn. If the fonts fail to load, the system's stand in. */
+export function useFontsSettled(): boolean {
+  const [hasFonts, error] = useFonts(FONT_FILES);
+  return hasFonts || error !== null;
+}

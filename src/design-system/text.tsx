@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { color } from './tokens';
 
@@ -38,6 +45,16 @@ export function Text({ kind = 'body', tint, centered, style, ...props }: Props):
 
 export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 }): ReactNode {
   return <Text kind="label" role="heading" aria-level={level} {...props} />;
+}
+
+/** Spoken when it appears. On a phone the role alone would say nothing. */
+export function Alert({ message, ...props }: Props & { message: string }): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <Text role="alert" {...props}>
+      {message}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

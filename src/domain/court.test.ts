@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { court, rotation, schedule } from '../../tests/fixtures/builders';
 import { courtConflicts, upcomingAndPast } from './court';
-import { SHIFT_CODES } from './records';
+import { ALL_SHIFTS } from './records';
 
 const ON_DUTY = { off: [], day: ['duty'], night: ['duty'], t24: ['duty'], training: ['duty'], vacation: [] };
 const MORNING_AFTER = { off: [], day: [], night: ['rest'], t24: ['rest'], training: [], vacation: [] };
 
 describe('court conflicts', () => {
-  it.each(SHIFT_CODES.flatMap((yesterday) => SHIFT_CODES.map((today) => [yesterday, today] as const)))(
+  it.each(ALL_SHIFTS.flatMap((yesterday) => ALL_SHIFTS.map((today) => [yesterday, today] as const)))(
     'after %s, on %s',
     (yesterday, today) => {
       const days = schedule(rotation(), { '2026-01-14': yesterday, '2026-01-15': today });

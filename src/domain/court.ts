@@ -1,16 +1,17 @@
 import type { ClockTime } from './clock';
 import { compareText } from './collections';
 import { plusDays, type IsoDate } from './dates';
-import type { CourtDate } from './records';
+import type { CourtDate, Records } from './records';
 import { effectiveShift, isDuty, type Schedule } from './schedule';
 
 export type CourtConflict = 'duty' | 'rest';
+export type CourtSlot = Pick<CourtDate, 'date' | 'time' | 'status'>;
 
 export const isAppearance = ({ status }: Pick<CourtDate, 'status'>): boolean => status !== 'cancelled';
 
 export function courtConflicts(
   schedule: Schedule,
-  court: Pick<CourtDate, 'date' | 'time' | 'status'>,
+  court: CourtSlot,
   morningCutoff: ClockTime,
 ): CourtConflict[] {
   if (!isAppearance(court)) return [];
@@ -20,6 +21,9 @@ export function courtConflicts(
   if ((dayBefore === 'night' || dayBefore === 't24') && court.time < morningCutoff) conflicts.push('rest');
   return conflicts;
 }
+
+export const isInConflict = (records: Records, court: CourtSlot): boolean =>
+  courtConflicts(records, court, records.settings.morningCutoff).length > 0;
 
 export const inTimeOrder = (dates: readonly CourtDate[]): CourtDate[] =>
   [...dates].sort((a, b) => compareText(a.date, b.date) || compareText(a.time, b.time));

@@ -47,8 +47,12 @@ export const localDateOf = (instant: Date): IsoDate => format(instant, 'yyyy-MM-
 export const atLocalNoon = (date: IsoDate): Date =>
   new Date(yearOf(date), monthNumberOf(date) - 1, dayOfMonth(date), 12);
 
+const monthIndex = (month: IsoMonth): number => yearOf(month) * 12 + monthNumberOf(month) - 1;
+
+export const monthsBetween = (from: IsoMonth, to: IsoMonth): number => monthIndex(to) - monthIndex(from);
+
 export function plusMonths(month: IsoMonth, months: number): IsoMonth {
-  const index = yearOf(month) * 12 + monthNumberOf(month) - 1 + months;
+  const index = monthIndex(month) + months;
   return `${Math.floor(index / 12)}-${twoDigits(wrap(index, 12) + 1)}`;
 }
 
@@ -75,6 +79,8 @@ export const laterOf = (a: IsoDate, b: IsoDate): IsoDate => (a > b ? a : b);
 
 export const clampMonth = (month: IsoMonth, { first, last }: DateRange): IsoMonth =>
   laterOf(monthOf(first), earlierOf(month, monthOf(last)));
+
+export const hasMonth = (range: DateRange, month: IsoMonth): boolean => clampMonth(month, range) === month;
 
 /** The calendar is filled through the end of next year. */
 export const lastCalendarDate = (today: IsoDate): IsoDate => yearRange(yearOf(today) + 1).last;

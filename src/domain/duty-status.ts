@@ -4,10 +4,10 @@ import type { ShiftCode } from './records';
 import { effectiveShift, isDuty, shiftSpan, type Schedule, type ShiftSpan } from './schedule';
 
 /** Training has no span. */
-export type DutyShift = { date: IsoDate; shift: ShiftCode; span?: ShiftSpan };
+type DutyShift = { date: IsoDate; shift: ShiftCode; span?: ShiftSpan };
 type TimedShift = Required<DutyShift>;
 
-export type DutyStatus =
+type DutyStatus =
   | { state: 'onDuty'; current: TimedShift; until: WallTime }
   | { state: 'off' | 'training' | 'vacation'; next?: DutyShift };
 

@@ -6,6 +6,7 @@ import {
   cutoffSchema,
   dayEditSchema,
   deleteAllSchema,
+  formErrors,
   NEW_CATEGORY,
   overtimeSchema,
   swapSchema,
@@ -25,13 +26,9 @@ const FORMS = {
 
 function problem(form: keyof typeof FORMS, field: string, typed: string): string | undefined {
   const [schema, valid] = FORMS[form];
-  try {
-    schema.validateSync({ ...valid, [field]: typed });
-    return undefined;
-  } catch (error) {
-    expect(error).toMatchObject({ path: field });
-    return (error as Error).message;
-  }
+  const { [field]: message, ...others } = formErrors(schema, { ...valid, [field]: typed });
+  expect(others).toEqual({});
+  return message;
 }
 
 it.each([
@@ -40,7 +37,7 @@ it.each([
   ['overtime', 'date', ['1970-01-01', '2028-12-31'], ['', '1969-12-31', '2029-01-01', '2027-02-29']],
   ['court', 'time', ['00:00', '23:59'], ['', '24:00', '9:00']],
   ['court', 'caseRef', ['1'], ['', '  ']],
-  ['swap', 'colleague', ['J'], ['', ' \u200b']],
+  ['swap', 'colleague', ['J'], ['', ' \u200b', '\u200e \u00ad']],
   ['overtime', 'newCategory', ['K9'], ['', ' ']],
   ['category', 'name', ['Fee'], ['', ' fee  ${PATH}']],
   ['cutoff', 'morningCutoff', ['12:00'], ['']],

@@ -1,4 +1,4 @@
-import { object, string, type AnyObjectSchema, type StringSchema } from 'yup';
+import { object, string, type AnyObjectSchema, type StringSchema, type ValidationError } from 'yup';
 
 import { categoryNamed } from './categories';
 import type { IsoDate } from './dates';
@@ -24,6 +24,16 @@ const field = (rule: InputRule): StringSchema =>
     const problem = rule(typed);
     return problem === undefined || createError({ message: () => problem });
   });
+
+/** The message for each field that is wrong. */
+export function formErrors(schema: AnyObjectSchema, values: object): Partial<Record<string, string>> {
+  try {
+    schema.validateSync(values, { abortEarly: false, disableStackTrace: true });
+    return {};
+  } catch (error) {
+    return Object.fromEntries((error as ValidationError).inner.map(({ path, message }) => [path, message]));
+  }
+}
 
 const note = field(atMostCharacters(TEXT_LIMITS.note));
 

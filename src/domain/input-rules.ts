@@ -1,6 +1,6 @@
 import { isClockTime } from './clock';
 import { numericDate } from './date-text';
-import { allowedDates, isIsoDate, type IsoDate } from './dates';
+import { allowedDates, isIsoDate, isWithin, type IsoDate } from './dates';
 import { toSeconds } from './hours';
 import { tidyName } from './names';
 import { parseHours } from './parse-hours';
@@ -30,7 +30,8 @@ export const requiredName =
   (what: string, limit: number): InputRule =>
   (typed) => {
     const name = tidyName(typed);
-    return name === '' ? `Enter ${what}.` : atMostCharacters(limit)(name);
+    // Marks that take no room, such as a soft hyphen, do not make a name.
+    return /^[\s\p{Cf}]*$/u.test(name) ? `Enter ${what}.` : atMostCharacters(limit)(name);
   };
 
 export const categoryNameRule = requiredName('a category name', TEXT_LIMITS.category);
@@ -40,7 +41,7 @@ export const dateRule =
   (typed) => {
     const { first, last } = allowedDates(today);
     if (typed === '') return 'Choose a date.';
-    if (isIsoDate(typed) && typed >= first && typed <= last) return undefined;
+    if (isIsoDate(typed) && isWithin(typed, { first, last })) return undefined;
     return `Choose a date from ${numericDate(first)} to ${numericDate(last)}.`;
   };
 

@@ -7,7 +7,7 @@ import type { OvertimeCategory, OvertimeEntry } from './records';
 
 export type CategoryTotal = { id: string; name: string; hours: number };
 export type MonthOfOvertime = { month: IsoMonth; hours: number; entries: OvertimeEntry[] };
-export type OvertimeFilter = { categoryId?: string; search: string };
+type OvertimeFilter = { categoryId?: string; search: string };
 
 /** Largest first. */
 export const totalsByCategory = (

@@ -1,6 +1,6 @@
 import { HOUR_SECONDS } from './hours';
 
-export type ParsedHours = { hours: number; problem?: undefined } | { hours?: undefined; problem: string };
+type ParsedHours = { hours: number; problem?: undefined } | { hours?: undefined; problem: string };
 
 const LONGEST_INPUT = 40;
 const EXAMPLES = 'Type it like 2.5 or 2:30.';

@@ -1,8 +1,8 @@
 import type { ClockTime } from './clock';
 import type { IsoDate, WeekStart } from './dates';
 
-export const SHIFT_CODES = ['off', 'day', 'night', 't24', 'training', 'vacation'] as const;
-export type ShiftCode = (typeof SHIFT_CODES)[number];
+export const ALL_SHIFTS = ['off', 'day', 'night', 't24', 'training', 'vacation'] as const;
+export type ShiftCode = (typeof ALL_SHIFTS)[number];
 
 /** The shifts that a cycle is made of. */
 export const CYCLE_SHIFTS = ['off', 'day', 'night', 't24'] as const;

@@ -35,9 +35,11 @@ export function withPresentReplaced(
 ): Rotation[] {
   const present = presentRotation(history, today);
   if (!present) return [rotation];
-  return history.map((each) =>
-    each === present ? { ...rotation, effectiveFrom: present.effectiveFrom } : each,
-  );
+  const next = history[history.indexOf(present) + 1];
+  // Left to begin at its cycle start, a first rotation could begin after the next and never apply.
+  const isOvertaken = next && rotation.cycleStart >= firstDayOf(next);
+  const effectiveFrom = isOvertaken ? firstDayOf(present) : present.effectiveFrom;
+  return history.map((each) => (each === present ? { ...rotation, effectiveFrom } : each));
 }
 
 /** Undoes the latest change, if it is still the one with this id. The only rotation always stays. */

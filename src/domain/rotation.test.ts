@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { after, ownRotation, rotation, schedule, SEEDED, strip } from '../../tests/fixtures/builders';
 import { datesOfMonth } from './dates';
 import { cycleStartFor, DAYS_TO_MARK, positionMatching, templateMatching } from './find-my-days';
-import { SHIFT_CODES, TEMPLATE_IDS } from './records';
+import { ALL_SHIFTS, TEMPLATE_IDS } from './records';
 import {
   calendarRange,
   displacedBy,
@@ -37,7 +37,7 @@ const CREWS = [
 
 const anyCrew = fc.constantFrom(...CREWS);
 const anyDate = fc.integer({ min: 0, max: 22_000 }).map((days) => after('1970-01-01', days));
-const anyShift = fc.constantFrom(...SHIFT_CODES);
+const anyShift = fc.constantFrom(...ALL_SHIFTS);
 const monthHours = (of: Schedule, month: string) => scheduledTotals(of, datesOfMonth(month)).hours;
 function times(of: Schedule, date: string) {
   const span = shiftSpan(of, date, effectiveShift(of, date));
@@ -227,6 +227,12 @@ describe('changing rotation', () => {
       rotation('kelly'),
       history[1],
     ]);
+  });
+
+  it('keeps a replaced first rotation in force when its cycle starts after the next change', () => {
+    const replaced = withPresentReplaced(history, rotation('48-96', '2026-07-01'), '2026-02-01');
+    // 1 July is 181 days after 1 January, so that is day 6 of the 6-day cycle.
+    expect(strip(schedule(replaced), '2025-12-31', 8)).toBe('?.TT....');
   });
 
   it('undoes the last change, never the only rotation', () => {

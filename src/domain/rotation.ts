@@ -4,10 +4,10 @@ import { daysBetween, wrap, type IsoDate } from './dates';
 import type { CycleShift, RotationPlan, ShiftCode } from './records';
 import { cycleOfCrew, ownTemplate, TEMPLATES, type Crew, type Template } from './templates';
 
-export type StartTimes = Record<'day' | 'night' | 't24', ClockTime> & Partial<Record<ShiftCode, ClockTime>>;
+type StartTimes = Record<'day' | 'night' | 't24', ClockTime> & Partial<Record<ShiftCode, ClockTime>>;
 
 /** A stored rotation, worked out into what the engine reads. */
-export type ResolvedRotation = {
+type ResolvedRotation = {
   template: Template;
   crew: Crew;
   cycle: readonly CycleShift[];

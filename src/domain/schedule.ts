@@ -8,7 +8,7 @@ import { CYCLE_LENGTH } from './templates';
 
 export type Schedule = Pick<Records, 'rotation' | 'overrides'>;
 
-export type ScheduledDay = {
+type ScheduledDay = {
   date: IsoDate;
   /** The rotation in force. Before the first begins there is none, and no pattern shift. */
   rotation?: Rotation;
@@ -65,7 +65,7 @@ export function scheduledTotals(schedule: Schedule, dates: readonly IsoDate[]): 
   return { shifts: worked.length, hours: sumHours(worked) };
 }
 
-export type TourPlace = { day: number; of: number };
+type TourPlace = { day: number; of: number };
 
 /** The date's place among back-to-back 24-hour tours, if it is one of them. */
 export function tourPlace(schedule: Schedule, date: IsoDate): TourPlace | undefined {

@@ -1,5 +1,5 @@
 import { inMonth } from './collections';
-import { courtConflicts, isAppearance } from './court';
+import { isAppearance, isInConflict } from './court';
 import {
   datesOfMonth,
   earlierOf,
@@ -16,7 +16,7 @@ import { calendarRange } from './rotation-history';
 import { scheduledTotals, type ScheduledTotals } from './schedule';
 import { swapBalance } from './swaps';
 
-export type MonthSummary = {
+type MonthSummary = {
   scheduled: ScheduledTotals;
   overtime: { hours: number; count: number; byCategory: CategoryTotal[] };
   court: { appearances: number; conflicts: number };
@@ -37,9 +37,7 @@ export function monthSummary(records: Records, month: IsoMonth): MonthSummary {
     },
     court: {
       appearances: appearances.length,
-      conflicts: appearances.filter(
-        (court) => courtConflicts(records, court, records.settings.morningCutoff).length > 0,
-      ).length,
+      conflicts: appearances.filter((court) => isInConflict(records, court)).length,
     },
     swaps: {
       coveredMe: sumHours(swaps.filter(({ direction }) => direction === 'coveredMe')),

@@ -3,7 +3,7 @@ import { sumHours } from './hours';
 import { matchKey, tidyName } from './names';
 import type { SwapEntry } from './records';
 
-export type ColleagueBalance = { name: string; balance: number };
+type ColleagueBalance = { name: string; balance: number };
 
 const MOST_SUGGESTIONS = 6;
 

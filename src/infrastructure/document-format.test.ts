@@ -1,12 +1,13 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { COLLECTION_KEYS, DEFAULT_RECORDS } from '@/domain/records';
 import { monthSummary } from '@/domain/summary';
 
-import { court, overtime, ownRotation, rotation, strip, swap } from '../../tests/fixtures/builders';
+import { court, overtime, ownRotation, rotation, SEEDED, strip, swap } from '../../tests/fixtures/builders';
 import FORMAT_1 from '../../tests/fixtures/format-1.json';
 import { openStore, stored, testDisk } from '../../tests/fixtures/open-store';
-import { decodeDocument } from './document-format';
+import { byteLength, decodeDocument } from './document-format';
 
 // Every later release must open this fixture as it stands.
 it('opens format version 1 without rewriting it', async () => {
@@ -82,4 +83,14 @@ it('falls back to the default settings', () => {
     data: { morningCutoff: '12:00', weekStartsOn: 0 },
     damage: text,
   });
+});
+
+it('counts the UTF-8 bytes of any text', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), fc.string(), (wide, ascii) => {
+      const text = JSON.stringify([ascii, wide, ascii]);
+      expect(byteLength(text)).toBe(Buffer.byteLength(text));
+    }),
+    SEEDED,
+  );
 });

@@ -79,3 +79,9 @@ export function decodeDocument<Key extends CollectionKey>(key: Key, text: string
 
 export const encodeDocument = ({ envelope, data }: Document): string =>
   JSON.stringify({ ...envelope, version: FORMAT_VERSION, data });
+
+/** In UTF-8. A document is nearly all ASCII, which is much faster to count than to encode. */
+export function byteLength(text: string): number {
+  const wide = text.replace(/[ -~]+/g, '');
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+}

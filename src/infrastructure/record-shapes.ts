@@ -1,7 +1,7 @@
 // Plain checks, because yup is too slow for thousands of records at start-up.
 import { isClockTime } from '@/domain/clock';
 import { isIsoDate } from '@/domain/dates';
-import { COURT_STATUSES, CYCLE_SHIFTS, SHIFT_CODES, SWAP_DIRECTIONS, TEMPLATE_IDS } from '@/domain/records';
+import { COURT_STATUSES, CYCLE_SHIFTS, ALL_SHIFTS, SWAP_DIRECTIONS, TEMPLATE_IDS } from '@/domain/records';
 import { TEMPLATES } from '@/domain/templates';
 
 export type Fields = Record<string, unknown>;
@@ -42,7 +42,7 @@ export const isRotation: ShapeCheck = (record) =>
   (record.effectiveFrom === undefined || isIsoDate(record.effectiveFrom));
 
 export const isOverride: ShapeCheck = (record) =>
-  isIsoDate(record.date) && isOneOf(SHIFT_CODES, record.shift) && isOptionalText(record.label);
+  isIsoDate(record.date) && isOneOf(ALL_SHIFTS, record.shift) && isOptionalText(record.label);
 
 export const isOvertime: ShapeCheck = (record) =>
   isIsoDate(record.date) &&

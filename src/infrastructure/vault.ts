@@ -1,6 +1,6 @@
 import { COLLECTION_KEYS, DEFAULT_RECORDS, type CollectionKey, type Records } from '@/domain/records';
 
-import { decodeDocument, encodeDocument, type Document } from './document-format';
+import { byteLength, decodeDocument, encodeDocument, type Document } from './document-format';
 import { ASIDE_PREFIX, type Storage } from './storage';
 
 /** Android saves a value of over about 2 MB, but cannot read it back. */
@@ -15,8 +15,6 @@ export class Refusal extends Error {
 }
 
 type Held = Document & { text: string | null; isSetAside?: boolean };
-
-const byteLength = (text: string | null): number => new TextEncoder().encode(text ?? '').length;
 
 /**
  * The seven documents, and the rules that keep a read or a write from losing any of them.
@@ -130,7 +128,7 @@ export class Vault {
     const { envelope, text: before } = this.held.get(key)!;
     const text = encodeDocument({ envelope, data });
     const bytes = byteLength(text);
-    if (bytes > MAX_DOCUMENT_BYTES && bytes > byteLength(before)) throw new Refusal('tooLarge');
+    if (bytes > MAX_DOCUMENT_BYTES && bytes > byteLength(before ?? '')) throw new Refusal('tooLarge');
     await this.storage.save(key, text);
     this.held.set(key, { envelope, data, text });
   }

@@ -7,7 +7,8 @@ import type { Records } from '@/domain/records';
 import { monthSummary } from '@/domain/summary';
 
 import { after, court, overtime, rotation, strip, swap } from '../../tests/fixtures/builders';
-import { openStore, seededDice, stored, testDisk } from '../../tests/fixtures/open-store';
+import { openStore, stored, testDisk } from '../../tests/fixtures/open-store';
+import { seededDice } from '../../tests/support/seeded-dice';
 
 it('makes one record of a double tap on Save', async () => {
   const app = await openStore(testDisk());

@@ -43,7 +43,7 @@ export type Actions = {
   changeSettings: Action<[change: Partial<Settings>]>;
 };
 
-export function createActions({ enqueue, deleteAll }: RecordsStore, newId: () => string): Actions {
+export function createActions({ enqueue, load, deleteAll }: RecordsStore, newId: () => string): Actions {
   const timestamp = (): string => new Date().toISOString();
   const stamped = (plan: RotationPlan): Rotation => ({ ...plan, id: newId(), createdAt: timestamp() });
   const update = <Key extends CollectionKey>(
@@ -62,7 +62,7 @@ export function createActions({ enqueue, deleteAll }: RecordsStore, newId: () =>
   }
 
   return {
-    load: () => enqueue((vault) => vault.refresh()),
+    load,
     dismissRepairNotice: () => enqueue((vault) => vault.repaired.clear()),
     deleteAll,
 

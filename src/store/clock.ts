@@ -4,11 +4,9 @@ import { create } from 'zustand';
 import { wallTimeOf, type WallTime } from '@/domain/clock';
 import type { IsoDate } from '@/domain/dates';
 
-const MINUTE_MS = 60_000;
-
 const useClock = create<WallTime>(() => wallTimeOf(new Date()));
 
-export function useNow(): WallTime {
+export function useWallTime(): WallTime {
   return useClock();
 }
 
@@ -22,8 +20,9 @@ export function watchClock(): () => void {
   const follow = (): void => {
     clearTimeout(timer);
     if (AppState.currentState === 'background') return;
-    useClock.setState(wallTimeOf(new Date()));
-    timer = setTimeout(follow, MINUTE_MS - (Date.now() % MINUTE_MS));
+    const now = new Date();
+    useClock.setState(wallTimeOf(now));
+    timer = setTimeout(follow, (60 - now.getSeconds()) * 1000);
   };
   follow();
   const subscription = AppState.addEventListener('change', follow);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_RECORDS, type CollectionKey, type Records } from '@/domain/records';
+import { aloneAmongTabs } from '@/infrastructure/other-tabs';
 import type { Storage } from '@/infrastructure/storage';
 import { Refusal, Vault, type RefusalReason } from '@/infrastructure/vault';
 
@@ -13,10 +14,13 @@ export type RecordsState = Records & {
   repaired: CollectionKey[];
 };
 
+type Work = (vault: Vault) => Promise<void> | void;
+
 export type RecordsStore = {
   state: StoreApi<RecordsState>;
   /** Runs after all earlier work, and shows the outcome only once it is stored. */
-  enqueue(work: (vault: Vault) => Promise<void> | void): Promise<SaveResult>;
+  enqueue(work: Work): Promise<SaveResult>;
+  load(): Promise<SaveResult>;
   deleteAll(): Promise<SaveResult>;
 };
 
@@ -33,13 +37,13 @@ export function createRecordsStore(storage: Storage): RecordsStore {
   let timesCleared = 0;
   let deleting: Promise<SaveResult> | undefined;
 
-  function enqueue(work: (vault: Vault) => Promise<void> | void): Promise<SaveResult> {
+  function inTurn(work: () => Promise<void>): Promise<SaveResult> {
     const clearedWhenAsked = timesCleared;
     const result = queue.then(async (): Promise<SaveResult> => {
       // Work that waited behind "Delete all data" would bring records back.
       if (timesCleared !== clearedWhenAsked) return 'storage';
       try {
-        await work(vault);
+        await work();
         return 'saved';
       } catch (error) {
         return error instanceof Refusal ? error.reason : 'storage';
@@ -52,6 +56,9 @@ export function createRecordsStore(storage: Storage): RecordsStore {
     return result;
   }
 
+  const enqueue = (work: Work): Promise<SaveResult> => inTurn(() => aloneAmongTabs(async () => work(vault)));
+  const load = (): Promise<SaveResult> => inTurn(() => vault.refresh());
+
   // A second tap shares the first one's outcome. Queued behind it, it would be reported as a failure.
   const deleteAll = (): Promise<SaveResult> =>
     (deleting ??= enqueue(async () => {
@@ -59,5 +66,5 @@ export function createRecordsStore(storage: Storage): RecordsStore {
       timesCleared++;
     }).finally(() => (deleting = undefined)));
 
-  return { state, enqueue, deleteAll };
+  return { state, enqueue, load, deleteAll };
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Schedule } from '@/domain/schedule';
 import { deviceStorage } from '@/infrastructure/device-storage';
 import { newId } from '@/infrastructure/ids';
-import { onOutsideChange } from '@/infrastructure/outside-changes';
+import { onOtherTabWrite } from '@/infrastructure/other-tabs';
 
 import { createActions, type Actions } from './actions';
 import { createRecordsStore, type RecordsState } from './records-store';
@@ -32,5 +32,5 @@ export function useSchedule(): Schedule {
 export function watchRecords(): () => void {
   const load = (): void => void actions.load();
   load();
-  return onOutsideChange(load);
+  return onOtherTabWrite(load);
 }

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { COLLECTION_KEYS, DEFAULT_RECORDS, type CollectionKey, type Records } from '@/domain/records';
 
 import { after, court, overtime, rotation, swap } from '../../tests/fixtures/builders';
-import { openStore, seededDice, stored, testDisk, type OpenStore } from '../../tests/fixtures/open-store';
+import { openStore, stored, testDisk, type OpenStore } from '../../tests/fixtures/open-store';
+import { seededDice } from '../../tests/support/seeded-dice';
 import type { SaveResult } from './records-store';
 
 const ROUNDS = 400;

@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { TEXT_LIMITS } from '../../src/domain/input-rules';
 import type { Records } from '../../src/domain/records';
+import { rotation } from '../fixtures/builders';
 import { expect, NIGHTS, test } from './fixtures';
 import type { User } from './user';
 
@@ -13,7 +14,7 @@ const note = longest('note');
 
 /** One day that has everything, with every text as wide as it may be. */
 const CROWDED: Partial<Records> = {
-  ...NIGHTS,
+  rotation: [...NIGHTS.rotation, { ...rotation('kelly'), effectiveFrom: '2026-09-01' }],
   overrides: { [date]: { date, shift: 'training', label: longest('dayLabel'), updatedAt: stamp } },
   categories: [
     { id: 'long', name: longest('category'), archived: false },
@@ -72,6 +73,9 @@ const VIEWS: Record<string, [route: string, ...taps: (string | RegExp)[]]> = {
   'wizard start': ['/change-rotation', /^Pitman/],
   'wizard find my days': ['/change-rotation', /^Pitman/, "I don't know this date", 'Continue'],
   'wizard crews': ['/change-rotation', /^Pitman/, 'Continue'],
+  'start over question': ['/change-rotation', "My rotation isn't listed", /^Day 1,/, 'Kelly'],
+  'replace question': ['/change-rotation', /^Pitman/, 'Continue', /^Crew A/],
+  'undo question': ['/settings', 'Undo the latest change'],
   'unknown route': ['/nowhere'],
 };
 
@@ -90,6 +94,13 @@ const clippedText = (page: Page): Promise<string[]> =>
       .map((text) => text.textContent.slice(0, 40)),
   );
 
+async function expectNoFault(page: Page): Promise<void> {
+  // The legacy mode runs in the page itself, which is faster and misses only frames.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect.soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+  expect(await clippedText(page)).toEqual([]);
+}
+
 test.describe('at 320 wide with the longest texts, axe finds nothing and no text clips', () => {
   test.use({ records: CROWDED, viewport: { width: 320, height: 640 } });
 
@@ -97,14 +108,43 @@ test.describe('at 320 wide with the longest texts, axe finds nothing and no text
     test(name, async ({ user, page }) => {
       await user.open(route);
       for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
-      // The legacy mode runs in the page itself, which is faster and misses only frames.
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      expect
-        .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)))
-        .toEqual([]);
-      expect(await clippedText(page)).toEqual([]);
+      await expectNoFault(page);
     });
   }
+
+  test('swap saved', async ({ user, page }) => {
+    await user.open('/edit/swap');
+    await user.fill({ Colleague: 'Smith', Hours: '12' });
+    await user.press('Save');
+    await expect(user.heading('Swap saved')).toBeVisible();
+    await expectNoFault(page);
+  });
+
+  test('storage notices and the toast', async ({ user, page }) => {
+    await user.open();
+    await page.evaluate(() => Object.assign(localStorage, { court: '{', overtime: '{"version":2}' }));
+    await page.reload();
+    await expect(user.text('has been set aside')).toBeVisible();
+    await expectNoFault(page);
+    await user.press('OK');
+    await user.press('Add overtime');
+    await user.press('2 h');
+    await user.press('Save');
+    await expect(user.text('Update the app to change them.')).toBeVisible();
+    await expectNoFault(page);
+  });
+
+  test('crash screen', async ({ user, page }) => {
+    await user.open();
+    await page.evaluate(() => {
+      Math.trunc = () => {
+        throw new Error('A bug in a screen.');
+      };
+    });
+    await user.press('January 2026');
+    await expect(user.heading('Something went wrong')).toBeVisible();
+    await expectNoFault(page);
+  });
 });
 
 /** A browser has no font scale, so this doubles the text that a phone would, and tells the app so. */
@@ -135,15 +175,17 @@ test.describe('at 320 wide and twice the font size', () => {
     await user.open();
     await expect(page.getByRole('heading', { name: 'Week of Jan 11' })).toHaveCSS('font-size', '30px');
     await expect(page.getByText('· Today')).toBeInViewport();
+    await user.day('2026-01-31').scrollIntoViewIfNeeded();
+    await expect(page.getByText('· Today')).not.toBeInViewport();
+    await user.press('Today');
+    await expect(page.getByText('· Today')).toBeInViewport();
   });
 
   test('no text clips', async ({ user, page }) => {
     test.slow();
     await doubleFontSize(page);
     // The year's small months are a picture, which keeps its size.
-    for (const [name, [route, ...taps]] of Object.entries(VIEWS).filter(
-      ([view]) => !/year$|question/.test(view),
-    )) {
+    for (const [name, [route, ...taps]] of Object.entries(VIEWS).filter(([view]) => view !== 'year')) {
       await user.open(route);
       for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
       expect.soft(await clippedText(page), name).toEqual([]);

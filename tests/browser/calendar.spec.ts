@@ -49,6 +49,25 @@ for (const [pointer, swipe] of Object.entries({ finger: swipeByTouch, mouse: swi
   });
 }
 
+test.describe('at first launch', () => {
+  test.use({ records: {} });
+
+  test('the swipe works although the connection went before the calendar showed', async ({
+    user,
+    page,
+    context,
+  }) => {
+    const download = page.waitForResponse('**/swipe-pager-*.js');
+    await user.open();
+    await (await download).finished();
+    await context.setOffline(true);
+    await user.setUp('24-48', '2026-01-01');
+    await user.waitForSwipe();
+    await swipeByTouch(page, SWIPE.right, SWIPE.left);
+    await seesWholeMonth(user, 'February 2026');
+  });
+});
+
 test('ten quick taps on Next land on the right month', async ({ user, page }) => {
   await user.open();
   const { x, y } = (await user.button('Next month').boundingBox())!;

@@ -40,3 +40,16 @@ test('a conflict follows the morning cutoff, and the day edit offered after a sw
   await user.seesDay('2026-01-15', 'Off, edited, swap');
   await user.seesDay('2026-01-16', 'Off, court date');
 });
+
+test('the browser’s Back from "Swap saved" leaves only the form', async ({ user, page }) => {
+  await user.open();
+  await user.day('2026-01-15').tap();
+  await user.press('Add swap');
+  await user.fill({ Colleague: 'Smith', Hours: '10:40' });
+  await user.press('Save');
+  await expect(user.dialog()).toBeVisible();
+  await page.goBack();
+  await expect(user.dialog()).toBeHidden();
+  await user.press(/^Smith/);
+  await expect(user.field('Hours')).toHaveValue('10 h 40 min');
+});

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
-import type { Records, Rotation, TemplateId } from '../../src/domain/records';
+import type { Records } from '../../src/domain/records';
+import { rotation } from '../fixtures/builders';
 import { toStorageState } from '../support/sample-records';
 import { serve, type Site } from '../support/serve';
 import { User } from './user';
@@ -12,19 +13,10 @@ type Options = {
   now: string;
 };
 
-export const rotation = (
-  templateId: TemplateId,
-  cycleStart: string,
-  crewIndex = 0,
-  startTime = '07:00',
-): Rotation[] => [
-  { id: 'first', templateId, cycleStart, crewIndex, startTime, createdAt: '2019-01-01T12:00:00.000Z' },
-];
-
 /** Tours on 1, 4, 7… January 2026. */
-export const TOURS = { rotation: rotation('24-48', '2026-01-01') };
+export const TOURS = { rotation: [rotation('24-48', '2026-01-01')] };
 /** Nights on 5, 6, 9, 10, 11, 14 and 15 January 2026. */
-export const NIGHTS = { rotation: rotation('pitman', '2026-01-05', 2, '19:00') };
+export const NIGHTS = { rotation: [rotation('pitman', '2026-01-05', 'C')] };
 
 /** Every test also fails on an uncaught error, or on a request to another origin. */
 export const test = base.extend<Options & { user: User }, { site: Site }>({

@@ -113,6 +113,25 @@ test.describe('first launch', () => {
     });
   }
 
+  test('starting from a rotation asks before it replaces tapped days', async ({ user }) => {
+    await user.press("My rotation isn't listed");
+    await user.press('Day 2, Off');
+    await expect(user.radio('Blank')).not.toBeChecked();
+    await user.radio('Kelly').tap();
+    await user.answer('Cancel');
+    await expect(user.button('Day 2, Day shift')).toBeVisible();
+    await user.radio('Kelly').tap();
+    await user.answer('Start over');
+    await expect(user.button('Day 9, Off')).toBeVisible();
+  });
+
+  test('a cleared night start blocks the way on', async ({ user }) => {
+    await user.part('template-pitman').tap();
+    await user.fill({ 'Night shift starts': '' });
+    await user.press('Continue');
+    await expect(user.text('Correct the marked fields first.')).toBeVisible();
+  });
+
   test('an own cycle needs a duty day', async ({ user }) => {
     await user.press("My rotation isn't listed");
     await user.press('Continue');
@@ -158,6 +177,16 @@ test.describe('changing the rotation', () => {
     await user.part('crew-C').tap();
     await expect(user.heading('Settings')).toBeVisible();
     expect(await user.stored('rotation')).toMatchObject([{ templateId: 'pitman', startTime: '19:00' }]);
+  });
+
+  test('the browser’s Back moves one step, then asks before it discards input', async ({ user, page }) => {
+    await user.fill({ 'Cycle start': '2026-06-01' });
+    await page.evaluate(() => history.back());
+    await expect(user.heading('Which rotation do you work?')).toBeVisible();
+    await user.press('Cancel');
+    await user.answer('Keep editing');
+    await user.part('template-pitman').tap();
+    await expect(user.field('Cycle start')).toHaveValue('2026-06-01');
   });
 
   test('changes nothing when cancelled', async ({ user }) => {

@@ -1,4 +1,5 @@
-import { expect, test } from './fixtures';
+import { overtime } from '../fixtures/builders';
+import { expect, test, TOURS } from './fixtures';
 import { User } from './user';
 
 const SAVE_FAILED = 'Could not save – try again';
@@ -58,6 +59,47 @@ test('two tabs see and keep each other’s entries', async ({ user, context }) =
   await user.save({ Hours: '1' });
   await other.save({ Hours: '2' });
   for (const tab of [user, other]) await tab.seesDay('2026-01-13', '24-hour tour, 3 h overtime');
+});
+
+test('two tabs that save in the same instant keep both entries', async ({ user, context }) => {
+  const ROUNDS = 5;
+  test.slow();
+  const tabs = [user, new User(await context.newPage())];
+  for (const tab of tabs) await tab.open();
+  for (let round = 0; round < ROUNDS; round++) {
+    for (const tab of tabs) {
+      await tab.press('Add overtime');
+      await tab.fill({ Hours: '1' });
+      await tab.button('Save').evaluate((save: HTMLElement) => {
+        const signal = new BroadcastChannel('save');
+        signal.onmessage = () => {
+          signal.close();
+          save.click();
+        };
+      });
+    }
+    await user.page.evaluate(() => new BroadcastChannel('save').postMessage(''));
+    for (const tab of tabs) await expect(tab.button('Save')).toBeHidden();
+  }
+  await expect.poll(() => user.stored('overtime')).toHaveLength(2 * ROUNDS);
+});
+
+test.describe('with overtime past the size limit', () => {
+  const note = 'x'.repeat(500);
+  const entries = Array.from({ length: 3200 }, (_, id) => overtime(`${id}`, { date: '2020-01-01', note }));
+  test.use({ records: { ...TOURS, overtime: entries } });
+
+  test('another entry is refused, and deleting still works', async ({ user }) => {
+    await user.open('/edit/overtime');
+    await user.fill({ Hours: '1' });
+    await user.press('Save');
+    await expect(user.text('There is no room for more records')).toBeVisible();
+    await user.open('/edit/overtime?id=0');
+    await user.press('Delete');
+    await user.answer('Delete');
+    await expect(user.heading('Calendar')).toBeVisible();
+    expect(await user.stored('overtime')).toHaveLength(3199);
+  });
 });
 
 test('a corrupt document is set aside, and the user is told once', async ({ user, page }) => {

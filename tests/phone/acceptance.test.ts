@@ -139,7 +139,7 @@ test('8. Duty conflict', async () => {
 });
 
 test('9. Rest conflict', async () => {
-  await launch({ records: { rotation: rotationOf('pitman', 2, '19:00') }, route: '/day/2027-01-08' });
+  await launch({ records: { rotation: rotationOf('pitman', 'C') }, route: '/day/2027-01-08' });
   await tap('Add court date');
   await pick('Time', '2001-01-15T09:00');
   await type('Case reference', '27-CR-104');

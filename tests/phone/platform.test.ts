@@ -1,5 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { router } from 'expo-router';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
@@ -55,6 +64,28 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+test('going back from a rotation change moves one step, then asks', async () => {
+  async function swipeBack(): Promise<void> {
+    act(() => router.back());
+    await settle();
+  }
+  await launch({ records, route: '/settings' });
+  await tap('Change rotation');
+  await press(screen.getByTestId('template-kelly'));
+  await pick('Cycle start', '2027-01-02T12:00');
+  await swipeBack();
+  expect(screen.getByTestId('template-kelly')).toBeSelected();
+  await swipeBack();
+  await tap('Discard');
+  expect(heading('Settings')).toBeVisible();
+});
+
+test('a conflict is spoken as it arises in the court form', async () => {
+  await launch({ records, route: '/edit/court' });
+  await pick('Date', '2027-01-07T12:00');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('On duty this day');
+});
 
 describe('the native picker', () => {
   it('reports the local date, and closes itself only where it is a dialog', async () => {
@@ -182,4 +213,20 @@ describe('the save bar', () => {
     // The real method throws when it is given no input.
     expect(ScrollView.prototype.scrollResponderScrollNativeHandleToKeyboard).not.toHaveBeenCalled();
   });
+
+  it.each(['/edit/swap', '/change-rotation', '/overtime'])(
+    'scrolls only %s to its focused field',
+    async (route) => {
+      await launch({ records, route: '/settings' });
+      act(() => router.navigate(route as '/'));
+      await settle();
+      const scroll = jest
+        .mocked(ScrollView.prototype.scrollResponderScrollNativeHandleToKeyboard)
+        .mockClear();
+      const focus = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({} as never);
+      await moveKeyboard('Show');
+      focus.mockRestore();
+      expect(scroll).toHaveBeenCalledTimes(1);
+    },
+  );
 });

@@ -1,5 +1,6 @@
 import { plusDays, type IsoDate } from '../../src/domain/dates';
-import { DEFAULT_RECORDS, SHIFT_CODES, SWAP_DIRECTIONS, type Records } from '../../src/domain/records';
+import { DEFAULT_RECORDS, ALL_SHIFTS, SWAP_DIRECTIONS, type Records } from '../../src/domain/records';
+import { seededDice } from './seeded-dice';
 
 const PER_YEAR = { overtime: 200, edits: 50, court: 33, swaps: 33 };
 const DAYS_BOOKED_AHEAD = 30;
@@ -14,20 +15,11 @@ const NOTES = [
 const COLLEAGUES = ['Alvarez', 'Brooks', 'Chen', 'Okafor', 'Smith'];
 const COURTS = ['District Court, room 4', 'Superior Court', 'Traffic Court'];
 
-/** A linear congruential generator of whole numbers below a limit. */
-function randomBelow(seed: number): (limit: number) => number {
-  let state = seed >>> 0;
-  return (limit) => {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
-    return Math.floor((state / 2 ** 32) * limit);
-  };
-}
-
-export type SampleOptions = { years: number; today: IsoDate; seed?: number };
+type SampleOptions = { years: number; today: IsoDate; seed?: number };
 
 /** A career on Pitman nights that reaches today. The same options give the same records. */
 export function sampleRecords({ years, today, seed = 1 }: SampleOptions): Records {
-  const below = randomBelow(seed);
+  const below = seededDice(seed);
   const oneOf = <Item>(items: readonly Item[]): Item => items[below(items.length)]!;
   const days = Math.round(years * 365);
   const cycleStart = plusDays(today, -days);
@@ -57,7 +49,7 @@ export function sampleRecords({ years, today, seed = 1 }: SampleOptions): Record
     overrides: Object.fromEntries(
       scatter(PER_YEAR.edits, DAYS_BOOKED_AHEAD).map((date) => [
         date,
-        { date, shift: oneOf(SHIFT_CODES), updatedAt: stamp(date) },
+        { date, shift: oneOf(ALL_SHIFTS), updatedAt: stamp(date) },
       ]),
     ),
     overtime: scatter(PER_YEAR.overtime).map((date, index) => ({

@@ -1,9 +1,9 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TabPage } from '@/components/page';
 import { Button, IconButton } from '@/design-system/button';
-import { showDialog } from '@/design-system/dialog';
+import { openDialog } from '@/design-system/dialog';
 import { color, LARGE_TEXT_SCALE, radius, space } from '@/design-system/tokens';
 import { clampMonth, monthOf, type IsoMonth } from '@/domain/dates';
 import { calendarRange } from '@/domain/rotation-history';
@@ -27,6 +27,8 @@ export function CalendarScreen(): ReactNode {
   const month = clampMonth(useShownMonth((shown) => shown.month) ?? monthOf(today), range);
   const isList = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
   const page = useRef<ScrollView>(null);
+  // The week list scrolls to today when it is mounted, so each press of Today mounts it anew.
+  const [todayPresses, setTodayPresses] = useState(0);
   const pager = {
     month,
     range,
@@ -41,9 +43,16 @@ export function CalendarScreen(): ReactNode {
         bare
         icon="info"
         label="Legend"
-        onPress={() => showDialog({ title: 'Legend', content: <Legend /> })}
+        onPress={() => openDialog({ title: 'Legend', content: <Legend /> })}
       />
-      <Button compact label="Today" onPress={() => showMonth()} />
+      <Button
+        compact
+        label="Today"
+        onPress={() => {
+          showMonth();
+          setTodayPresses((presses) => presses + 1);
+        }}
+      />
     </>
   );
   return (
@@ -62,7 +71,11 @@ export function CalendarScreen(): ReactNode {
           )}
         </View>
         {isList && (
-          <WeekList month={month} onTodayAt={(y) => page.current?.scrollTo({ y, animated: false })} />
+          <WeekList
+            key={`${month} ${todayPresses}`}
+            month={month}
+            onTodayAt={(y) => page.current?.scrollTo({ y, animated: false })}
+          />
         )}
       </ScrollView>
     </TabPage>

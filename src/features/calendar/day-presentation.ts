@@ -1,6 +1,6 @@
 import { joined, shiftName } from '@/content/wording';
 import { onDate } from '@/domain/collections';
-import { courtConflicts, isAppearance } from '@/domain/court';
+import { isAppearance, isInConflict } from '@/domain/court';
 import { fullDate } from '@/domain/date-text';
 import type { IsoDate } from '@/domain/dates';
 import { hoursText, sumHours } from '@/domain/hours';
@@ -23,9 +23,7 @@ export function presentDay(records: Records, date: IsoDate): DayPresentation {
   const { shift, override } = scheduledDay(records, date);
   const overtimeHours = sumHours(onDate(records.overtime, date));
   const appearances = onDate(records.court, date).filter(isAppearance);
-  const hasConflict = appearances.some(
-    (each) => courtConflicts(records, each, records.settings.morningCutoff).length > 0,
-  );
+  const hasConflict = appearances.some((each) => isInConflict(records, each));
   const court = hasConflict ? 'conflict' : appearances.length > 0 ? 'date' : undefined;
   const hasSwap = onDate(records.swaps, date).length > 0;
   const extras = joined(

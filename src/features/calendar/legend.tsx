@@ -7,7 +7,7 @@ import { Icon } from '@/design-system/icon';
 import { layout } from '@/design-system/layout';
 import { Text } from '@/design-system/text';
 import { radius } from '@/design-system/tokens';
-import { SHIFT_CODES } from '@/domain/records';
+import { ALL_SHIFTS } from '@/domain/records';
 
 import { ConflictMark, EditedMark } from './day-cell';
 
@@ -33,7 +33,7 @@ function Entry({
 export function Legend(): ReactNode {
   return (
     <>
-      {SHIFT_CODES.map((shift) => {
+      {ALL_SHIFTS.map((shift) => {
         const { ink, fill, icon } = shiftLook(shift);
         return (
           <Entry key={shift} meaning={SHIFT_NAMES[shift]} fill={fill}>

@@ -2,19 +2,35 @@ import { startTransition, useEffect, useRef, useState, type ComponentType, type 
 
 import { MonthPages, type PagerProps } from './month-pages';
 
-/** The swipe libraries are a large download, so a browser gets them after the month has been painted. */
-export function MonthPager(props: PagerProps): ReactNode {
-  const [swipe, setSwipe] = useState<{ default: ComponentType<PagerProps> }>();
+type Swipe = { default: ComponentType<PagerProps> };
+
+let downloaded: Swipe | undefined;
+// If the libraries cannot be had, the arrows still change the month.
+const download = (): Promise<Swipe | undefined> =>
+  import('./swipe-pager').then(
+    (swipe) => (downloaded = swipe),
+    () => undefined,
+  );
+
+/** The swipe libraries are a large download, so a browser gets them after a screen has been painted. */
+function useSwipe(): Swipe | undefined {
+  const [swipe, setSwipe] = useState(downloaded);
   useEffect(() => {
-    // If they cannot be had, the arrows still change the month.
-    const load = (): void =>
-      void import('./swipe-pager').then(
-        (loaded) => startTransition(() => setSwipe(loaded)),
-        () => undefined,
-      );
+    const load = (): void => void download().then((loaded) => startTransition(() => setSwipe(loaded)));
     const frame = requestAnimationFrame(() => setTimeout(load));
     return () => cancelAnimationFrame(frame);
   }, []);
+  return swipe;
+}
+
+/** Fetches them whichever screen opens first, since the connection may be gone before the calendar shows. */
+export function SwipeDownload(): null {
+  useSwipe();
+  return null;
+}
+
+export function MonthPager(props: PagerProps): ReactNode {
+  const swipe = useSwipe();
   return swipe ? (
     <DragIsNoClick>
       <swipe.default {...props} />

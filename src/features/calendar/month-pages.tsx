@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { clampMonth, plusMonths, type DateRange, type IsoMonth } from '@/domain/dates';
+import { hasMonth, monthsBetween, plusMonths, type DateRange, type IsoMonth } from '@/domain/dates';
 
 import { MonthGrid } from './month-grid';
 
@@ -13,14 +13,13 @@ export function MonthPages({
   range,
   slot,
 }: Omit<PagerProps, 'onChange'> & { slot: number }): ReactNode {
-  // A new neighbour is drawn after the month itself has been shown.
+  // Neighbours are drawn and dropped after the month itself has been shown.
   const settled = useDeferredValue(month, '');
-  const isDrawn = (page: IsoMonth): boolean =>
-    settled !== '' && page >= plusMonths(settled, -1) && page <= plusMonths(settled, 1);
-  return [-1, 0, 1].map((offset) => {
-    const page = plusMonths(month, offset);
+  const near = settled ? [-1, 0, 1].map((step) => plusMonths(settled, step)) : [];
+  const pages = [...new Set([month, ...near])].filter((page) => hasMonth(range, page)).sort();
+  return pages.map((page) => {
+    const offset = monthsBetween(month, page);
     const isAside = offset !== 0;
-    if (isAside && (!isDrawn(page) || clampMonth(page, range) !== page)) return null;
     return (
       <View
         key={page}

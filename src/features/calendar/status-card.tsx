@@ -8,14 +8,14 @@ import { layout } from '@/design-system/layout';
 import { Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 import { quickOvertimeDate } from '@/domain/duty-status';
-import { useNow } from '@/store/clock';
+import { useWallTime } from '@/store/clock';
 import { useSchedule } from '@/store/records';
 
 import { presentStatus } from './status-presentation';
 
 export function StatusCard(): ReactNode {
   const schedule = useSchedule();
-  const now = useNow();
+  const now = useWallTime();
   const { fontScale } = useWindowDimensions();
   const { shift, headline, detail } = presentStatus(schedule, now);
   return (

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { motionMs } from '@/design-system/tokens';
+import { SLIDE_MS } from '@/design-system/tokens';
 import { clampMonth, monthOf, plusMonths } from '@/domain/dates';
 
 import { MonthPages, type PagerProps } from './month-pages';
@@ -34,7 +34,7 @@ export default function SwipePager({ month, range, onChange }: PagerProps): Reac
     .onEnd(({ translationX, velocityX }, succeeded) => {
       const reach = succeeded ? -(translationX + velocityX * 0.1) / width.get() : 0;
       const step = reach > TURN_SHARE ? ahead : reach < -TURN_SHARE ? back : 0;
-      position.set(withTiming(slot + step, { duration: motionMs.usual }));
+      position.set(withTiming(slot + step, { duration: SLIDE_MS }));
       if (step !== 0) scheduleOnRN(turn, step);
     });
 

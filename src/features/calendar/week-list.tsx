@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { openDay } from '@/components/navigation';
 import { shiftLook, ShiftTag } from '@/components/shift-look';
@@ -24,6 +24,12 @@ export function WeekList({
 }): ReactNode {
   const records = useAllRecords();
   const today = useToday();
+  const hasReported = useRef(false);
+  // Only once, because today's row also moves when a day above it gains a record.
+  const reportToday = ({ nativeEvent }: LayoutChangeEvent): void => {
+    if (!hasReported.current) onTodayAt(nativeEvent.layout.y);
+    hasReported.current = true;
+  };
   return inWeeks(datesOfMonth(month), records.settings.weekStartsOn).flatMap((week) => {
     const dates = week.filter((date) => date !== null);
     return [
@@ -40,7 +46,7 @@ export function WeekList({
             aria-label={spokenLabel}
             accessibilityHint={isToday ? 'Today' : undefined}
             onPress={() => openDay(date)}
-            onLayout={isToday ? ({ nativeEvent }) => onTodayAt(nativeEvent.layout.y) : undefined}
+            onLayout={isToday ? reportToday : undefined}
             style={[styles.row, { backgroundColor: shiftLook(shift).fill }]}
           >
             <Text kind="label" tint={isToday ? color.mint : undefined}>

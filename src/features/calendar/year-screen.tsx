@@ -11,9 +11,9 @@ import { Text, typeStyles } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 import { monthAbbreviation, monthAndYear } from '@/domain/date-text';
 import {
-  clampMonth,
   datesOfMonth,
   dayOfMonth,
+  hasMonth,
   inWeeks,
   monthsOfYear,
   yearOf,
@@ -98,12 +98,7 @@ export function YearScreen(): ReactNode {
         </View>
         <View style={styles.months}>
           {months.map((month, index) => (
-            <SmallMonth
-              key={index}
-              month={month}
-              width={width}
-              disabled={clampMonth(month, range) !== month}
-            />
+            <SmallMonth key={index} month={month} width={width} disabled={!hasMonth(range, month)} />
           ))}
         </View>
       </PageBody>

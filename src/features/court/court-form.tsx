@@ -1,22 +1,33 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ConflictBadges, useConflictMessages } from '@/components/court-conflicts';
+import { MissingRecord } from '@/components/dead-end';
 import { PickerField, RecordDateField } from '@/components/fields';
 import { RecordForm } from '@/components/record-form';
-import { ConflictBadges } from '@/components/record-rows';
-import { MissingRecord, useFormRecord } from '@/components/use-form-record';
+import { useFormRecord } from '@/components/use-form-record';
 import { COURT_STATUS_NAMES } from '@/content/wording';
-import { ChipGroup } from '@/design-system/choices';
+import { useAnnounced } from '@/design-system/announce';
+import { ChipGroup, choicesOf } from '@/design-system/choices';
 import { TextField } from '@/design-system/field';
-import { isClockTime } from '@/domain/clock';
-import { isIsoDate } from '@/domain/dates';
+import type { CourtSlot } from '@/domain/court';
 import { courtSchema } from '@/domain/form-schemas';
 import { textOrNothing, tidyName } from '@/domain/names';
 import { COURT_STATUSES } from '@/domain/records';
 import { useToday } from '@/store/clock';
 import { actions } from '@/store/records';
 
-const STATUSES = COURT_STATUSES.map((value) => ({ value, label: COURT_STATUS_NAMES[value] }));
+const STATUSES = choicesOf(COURT_STATUSES, COURT_STATUS_NAMES);
+
+function LiveConflicts({ court }: { court: CourtSlot }): ReactNode {
+  const messages = useConflictMessages(court);
+  const announced = useAnnounced(messages.join('. '));
+  return (
+    <View {...announced}>
+      <ConflictBadges messages={messages} />
+    </View>
+  );
+}
 
 export function CourtForm(): ReactNode {
   const { id, date, stored, isMissing } = useFormRecord('court');
@@ -54,9 +65,7 @@ export function CourtForm(): ReactNode {
             <RecordDateField {...bind('date')} />
             <View>
               <PickerField mode="time" label="Time" {...bind('time')} />
-              <View aria-live="polite">
-                {isIsoDate(court.date) && isClockTime(court.time) && <ConflictBadges court={court} />}
-              </View>
+              <LiveConflicts court={court} />
             </View>
             <TextField label="Case reference" autoCorrect={false} {...bind('caseRef')} />
             <TextField optional label="Court or location" {...bind('location')} />

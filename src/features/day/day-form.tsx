@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { NoSuchDate } from '@/components/dead-end';
 import { RecordForm } from '@/components/record-form';
 import { SHIFT_NAMES, shiftName } from '@/content/wording';
-import { ChipGroup } from '@/design-system/choices';
+import { ChipGroup, choicesOf } from '@/design-system/choices';
 import { TextField } from '@/design-system/field';
 import { Text } from '@/design-system/text';
 import { shortDate } from '@/domain/date-text';
 import { dayEditSchema } from '@/domain/form-schemas';
 import { textOrNothing } from '@/domain/names';
-import { SHIFT_CODES } from '@/domain/records';
+import { ALL_SHIFTS } from '@/domain/records';
 import { scheduledDay } from '@/domain/schedule';
 import { actions, useSchedule } from '@/store/records';
 
 import { useRouteDate } from './use-route-date';
 
-const SHIFTS = SHIFT_CODES.map((value) => ({ value, label: SHIFT_NAMES[value] }));
+const SHIFTS = choicesOf(ALL_SHIFTS, SHIFT_NAMES);
 
 export function DayForm(): ReactNode {
   const date = useRouteDate();

@@ -8,7 +8,7 @@ import { CourtRow, OvertimeRow, SwapRow } from '@/components/record-rows';
 import { joined } from '@/content/wording';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
-import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/list-row';
+import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { onDate } from '@/domain/collections';
 import { inTimeOrder } from '@/domain/court';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openForm } from '@/components/navigation';
-import { reportSave } from '@/components/save-feedback';
+import { reportSave } from '@/components/report-save';
 import { shiftLook, ShiftTag } from '@/components/shift-look';
 import { joined, shiftName, shiftTimes } from '@/content/wording';
 import { Button } from '@/design-system/button';

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MissingRecord } from '@/components/dead-end';
 import { hoursEcho, RecordDateField } from '@/components/fields';
 import { RecordForm, type Bind } from '@/components/record-form';
-import { MissingRecord, useFormRecord } from '@/components/use-form-record';
+import { useFormRecord } from '@/components/use-form-record';
 import { Chip, ChipGroup } from '@/design-system/choices';
 import { TextField } from '@/design-system/field';
 import { layout } from '@/design-system/layout';
 import { StepperField } from '@/design-system/stepper-field';
-import { Text } from '@/design-system/text';
+import { Alert } from '@/design-system/text';
 import { categoryName, lastUsedCategoryId } from '@/domain/categories';
 import { onDate, withoutRecord } from '@/domain/collections';
 import { NEW_CATEGORY, overtimeSchema } from '@/domain/form-schemas';
@@ -34,7 +35,7 @@ function HoursFields({ bind, entryId }: { bind: Bind<Values>; entryId: string })
         label="Hours"
         inputMode="decimal"
         stepName="15 minutes"
-        hint={hoursEcho(field.value)}
+        hint={hoursEcho(field.value, '2.5')}
         onStep={(direction) => field.onChange(String(steppedOvertime(typed, direction)))}
         {...field}
       />
@@ -44,10 +45,9 @@ function HoursFields({ bind, entryId }: { bind: Bind<Values>; entryId: string })
         ))}
       </View>
       {!field.error && others + typed > OVERTIME_HOURS.max && (
-        <Text role="alert">
-          That makes {hoursText(others + typed)} of overtime on this day, which is more than 24. You can still
-          save it.
-        </Text>
+        <Alert
+          message={`That makes ${hoursText(others + typed)} of overtime on this day, which is more than 24. You can still save it.`}
+        />
       )}
     </View>
   );

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { openForm } from '@/components/navigation';
 import { PageBody, PushedPage } from '@/components/page';
-import { reportSave } from '@/components/save-feedback';
+import { reportSave } from '@/components/report-save';
 import { entryCount } from '@/content/wording';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
-import { ListRow, placeAmong, SectionTitle } from '@/design-system/list-row';
+import { CardRow, placeAmong, SectionTitle } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { categoryUseCount } from '@/domain/categories';
 import type { OvertimeCategory } from '@/domain/records';
@@ -20,7 +20,7 @@ export function CategoriesScreen(): ReactNode {
   const rows = (list: OvertimeCategory[]): ReactNode => (
     <View>
       {list.map(({ id, name, archived: isArchived }, index) => (
-        <ListRow
+        <CardRow
           key={id}
           icon="tag"
           title={name}
@@ -38,7 +38,7 @@ export function CategoriesScreen(): ReactNode {
               />
             </View>
           )}
-        </ListRow>
+        </CardRow>
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { MissingRecord } from '@/components/dead-end';
 import { RecordForm } from '@/components/record-form';
-import { MissingRecord, useFormRecord } from '@/components/use-form-record';
+import { useFormRecord } from '@/components/use-form-record';
 import { entryCount } from '@/content/wording';
 import { TextField } from '@/design-system/field';
 import { categoryUseCount } from '@/domain/categories';

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { openForm } from '@/components/navigation';
 import { PageBody, TabPage } from '@/components/page';
-import { reportSave } from '@/components/save-feedback';
+import { reportSave } from '@/components/report-save';
 import { joined } from '@/content/wording';
 import { ChipGroup } from '@/design-system/choices';
-import { showDialog } from '@/design-system/dialog';
+import { openDialog } from '@/design-system/dialog';
 import { layout } from '@/design-system/layout';
-import { ListRow, SectionTitle } from '@/design-system/list-row';
+import { CardRow, SectionTitle } from '@/design-system/card-row';
 import { Heading, Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
 import { numericDate } from '@/domain/date-text';
@@ -26,7 +26,7 @@ const WEEK_STARTS = [
 
 async function undoChange(latest: Rotation): Promise<void> {
   const message = `${rotationName(latest)}, from ${numericDate(firstDayOf(latest))}, is removed and the rotation before it carries on. Edited days and records are kept.`;
-  if (await showDialog({ title: 'Undo the latest change?', message, confirm: 'Undo', destructive: true }))
+  if (await openDialog({ title: 'Undo the latest change?', message, confirm: 'Undo', destructive: true }))
     await reportSave(actions.undoRotationChange(latest.id));
 }
 
@@ -42,7 +42,7 @@ function Rotations(): ReactNode {
           ' to ',
         );
         return (
-          <ListRow
+          <CardRow
             key={rotation.id}
             isFirst={index === 0}
             icon="calendar"
@@ -51,14 +51,14 @@ function Rotations(): ReactNode {
           />
         );
       })}
-      <ListRow
+      <CardRow
         isLast={!canUndo}
         icon="swap"
         title="Change rotation"
         onPress={() => router.navigate('/change-rotation')}
       />
       {canUndo && (
-        <ListRow
+        <CardRow
           isLast
           icon="undo"
           title="Undo the latest change"
@@ -79,13 +79,13 @@ export function SettingsScreen(): ReactNode {
           <Rotations />
         </View>
         <View>
-          <ListRow
+          <CardRow
             isFirst
             icon="tag"
             title="Overtime categories"
             onPress={() => router.navigate('/categories')}
           />
-          <ListRow
+          <CardRow
             isLast
             icon="court"
             title="Morning-after window"
@@ -112,7 +112,7 @@ export function SettingsScreen(): ReactNode {
             loses the records.
           </Text>
         </View>
-        <ListRow
+        <CardRow
           isFirst
           isLast
           icon="trash"

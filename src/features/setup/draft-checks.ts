@@ -13,7 +13,7 @@ import {
 } from './draft';
 
 /** Either the way on, or what is in the way, perhaps with a rotation that fits better. */
-export type StartOutcome =
+type StartOutcome =
   { cycleStart: IsoDate; matchedCrew?: number; problem?: undefined } | { problem: string; better?: Template };
 
 export const ownCycleProblem = (draft: Draft): string | undefined =>
@@ -22,24 +22,31 @@ export const ownCycleProblem = (draft: Draft): string | undefined =>
     ? 'This cycle has no duty day. Tap the days you work.'
     : undefined);
 
-export const shiftsUsed = ({ cycle }: Template): ('day' | 'night' | 't24')[] =>
-  (['day', 'night', 't24'] as const).filter((shift) => cycle.includes(shift));
+/** The shifts whose start Step 2 asks for. With night crews it asks for both, whichever the user is on. */
+export const timedShifts = (template: Template): (keyof Draft['starts'])[] =>
+  hasNightCrews(template)
+    ? ['day', 'night']
+    : (['day', 'night', 't24'] as const).filter((shift) => template.cycle.includes(shift));
 
-function hasFieldError(draft: Draft, template: Template): boolean {
-  return [
-    !draft.findsDays && dateRule(draft.today)(draft.cycleStart),
-    isDatedChange(draft) && dateRule(draft.today)(draft.effectiveFrom),
-    ...shiftsUsed(template).map(
-      (shift) =>
-        timeRule(draft.starts[shift]) ??
-        (template.id === 'custom' && shift !== 't24' && shiftLengthRule(draft.lengths[shift])),
-    ),
-  ].some(Boolean);
+type StartField =
+  'cycleStart' | 'effectiveFrom' | `${keyof Draft['starts']}Start` | `${keyof Draft['lengths']}Length`;
+
+/** What is wrong in each field that Step 2 shows. */
+export function startErrors(draft: Draft): Partial<Record<StartField, string>> {
+  const errors: Partial<Record<StartField, string>> = {};
+  if (!draft.findsDays) errors.cycleStart = dateRule(draft.today)(draft.cycleStart);
+  if (isDatedChange(draft)) errors.effectiveFrom = dateRule(draft.today)(draft.effectiveFrom);
+  for (const shift of timedShifts(templateOf(draft))) {
+    errors[`${shift}Start`] = timeRule(draft.starts[shift]);
+    if (draft.templateId === 'custom' && shift !== 't24')
+      errors[`${shift}Length`] = shiftLengthRule(draft.lengths[shift]);
+  }
+  return errors;
 }
 
 export function startOutcome(draft: Draft): StartOutcome {
   const template = templateOf(draft);
-  if (hasFieldError(draft, template)) return { problem: 'Correct the marked fields first.' };
+  if (Object.values(startErrors(draft)).some(Boolean)) return { problem: 'Correct the marked fields first.' };
   if (!draft.findsDays) return { cycleStart: draft.cycleStart };
 
   const date = firstDayToMark(draft);

@@ -15,7 +15,8 @@ export type Draft = {
   /** The rotation being changed; none at first launch. */
   present?: Rotation;
   templateId?: RotationPlan['templateId'];
-  ownBase?: TemplateId;
+  /** What the cycle was filled from; nothing once the days are the user's own. */
+  ownBase?: TemplateId | 'blank';
   ownLength: string;
   /** Until the user sets a length, it follows the rotation that the cycle starts from. */
   hasChosenLength: boolean;
@@ -42,6 +43,7 @@ export function newDraft(today: IsoDate, present?: Rotation): Draft {
     today,
     present,
     templateId: present?.templateId,
+    ownBase: present?.templateId === 'custom' ? undefined : 'blank',
     ownLength: String(resolved?.template.id === 'custom' ? resolved.cycle.length : 7),
     hasChosenLength: present?.templateId === 'custom',
     ownDays: repeatedTo(resolved?.template.id === 'custom' ? resolved.cycle : ['off'], CYCLE_LENGTH.max),
@@ -57,6 +59,10 @@ export function newDraft(today: IsoDate, present?: Rotation): Draft {
     marked: [],
   };
 }
+
+/** Whether more was entered than the one tap that picks a rotation. */
+export const hasInput = (draft: Draft, first: Draft): boolean =>
+  JSON.stringify({ ...draft, templateId: first.templateId }) !== JSON.stringify(first);
 
 export const ownCycleDays = ({ ownDays, ownLength }: Draft): CycleShift[] =>
   ownDays.slice(0, parseCycleLength(ownLength) ?? 0);

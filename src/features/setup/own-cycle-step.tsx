@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SHIFT_ABBREVIATIONS, SHIFT_NAMES } from '@/content/wording';
 import { ChipGroup } from '@/design-system/choices';
+import { openDialog } from '@/design-system/dialog';
 import { StepperField } from '@/design-system/stepper-field';
 import { Text } from '@/design-system/text';
 import { inRowsOfSeven } from '@/domain/dates';
@@ -13,9 +14,16 @@ import { ownCycleDays, type Draft, type StepProps } from './draft';
 import { TileGrid, type Tile } from './tile-grid';
 
 const BASES = [
-  { value: undefined, label: 'Blank' },
+  { value: 'blank' as const, label: 'Blank' },
   ...TEMPLATE_IDS.map((value) => ({ value, label: TEMPLATES[value].name })),
 ];
+
+const START_OVER = {
+  title: 'Start the cycle over?',
+  message: 'This replaces the days that you set.',
+  confirm: 'Start over',
+  destructive: true,
+};
 
 const shiftAfter = (shift: CycleShift): CycleShift =>
   CYCLE_SHIFTS[(CYCLE_SHIFTS.indexOf(shift) + 1) % CYCLE_SHIFTS.length]!;
@@ -36,8 +44,9 @@ export const cycleTiles = (
 
 export function OwnCycleStep({ draft, change }: StepProps): ReactNode {
   const setLength = (ownLength: string): void => change({ ownLength, hasChosenLength: true });
-  const startFrom = (ownBase: Draft['ownBase']): void => {
-    const base = ownBase && TEMPLATES[ownBase].cycle;
+  const startFrom = async (ownBase: NonNullable<Draft['ownBase']>): Promise<void> => {
+    if (!draft.ownBase && !(await openDialog(START_OVER))) return;
+    const base = ownBase === 'blank' ? undefined : TEMPLATES[ownBase].cycle;
     const ownLength = base && !draft.hasChosenLength ? String(base.length) : draft.ownLength;
     change({ ownBase, ownLength, ownDays: repeatedTo(base ?? ['off'], CYCLE_LENGTH.max) });
   };
@@ -46,7 +55,10 @@ export function OwnCycleStep({ draft, change }: StepProps): ReactNode {
     setLength(String(Math.min(CYCLE_LENGTH.max, Math.max(CYCLE_LENGTH.min, days))));
   };
   const turn = (index: number): void =>
-    change({ ownDays: draft.ownDays.map((shift, day) => (day === index ? shiftAfter(shift) : shift)) });
+    change({
+      ownBase: undefined,
+      ownDays: draft.ownDays.map((shift, day) => (day === index ? shiftAfter(shift) : shift)),
+    });
   return (
     <>
       <StepperField

@@ -1,5 +1,5 @@
-import { reportSave } from '@/components/save-feedback';
-import { showDialog } from '@/design-system/dialog';
+import { reportSave } from '@/components/report-save';
+import { openDialog } from '@/design-system/dialog';
 import { numericDate } from '@/domain/date-text';
 import type { RotationPlan } from '@/domain/records';
 import { rotationName } from '@/domain/rotation';
@@ -20,7 +20,7 @@ export async function savePlan(
   );
   const agreed =
     displaced.length === 0 ||
-    (await showDialog({
+    (await openDialog({
       title: 'Replace later rotations?',
       message: `This change takes the place of ${displaced.join(' and ')}.`,
       confirm: 'Replace',

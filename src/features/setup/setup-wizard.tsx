@@ -4,10 +4,11 @@ import { BackHandler, Platform, View } from 'react-native';
 
 import { goBack } from '@/components/navigation';
 import { PageBody, PageFrame } from '@/components/page';
+import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useAnnounced } from '@/design-system/announce';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
-import { Heading, Text } from '@/design-system/text';
+import { Alert, Heading, Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
 import type { RotationPlan } from '@/domain/records';
 import { presentRotation } from '@/domain/rotation-history';
@@ -15,7 +16,7 @@ import { useToday } from '@/store/clock';
 import { currentRecords } from '@/store/records';
 
 import { CrewStep } from './crew-step';
-import { newDraft, type Draft } from './draft';
+import { hasInput, newDraft, type Draft } from './draft';
 import { ownCycleProblem, startOutcome } from './draft-checks';
 import { OwnCycleStep } from './own-cycle-step';
 import { savePlan } from './save-plan';
@@ -33,9 +34,8 @@ type Page = keyof typeof PAGES;
 
 export function SetupWizard(): ReactNode {
   const today = useToday();
-  const [draft, setDraft] = useState(() =>
-    newDraft(today, presentRotation(currentRecords().rotation, today)),
-  );
+  const [firstDraft] = useState(() => newDraft(today, presentRotation(currentRecords().rotation, today)));
+  const [draft, setDraft] = useState(firstDraft);
   const [page, setPage] = useState<Page>('template');
   const [wasRefused, setRefused] = useState(false);
   const isSaving = useRef(false);
@@ -64,10 +64,18 @@ export function SetupWizard(): ReactNode {
     setPage(next);
   };
 
+  const stepBack = previous && (() => show(previous));
+  const isChange = !!draft.present;
+  const leaveUnasked = useLeaveGuard(
+    isChange && hasInput(draft, firstDraft),
+    isChange ? stepBack : undefined,
+  );
+
+  // At first launch no screen lies beneath, so Android's Back would close the app past the guard.
   useFocusEffect(() => {
-    if (Platform.OS !== 'android' || !previous) return;
+    if (Platform.OS !== 'android' || !stepBack) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      show(previous);
+      stepBack();
       return true;
     });
     return () => subscription.remove();
@@ -78,25 +86,17 @@ export function SetupWizard(): ReactNode {
     isSaving.current = true;
     isSaving.current = await savePlan(draft, plan);
     // At first launch the saved rotation itself opens the calendar.
-    if (isSaving.current && draft.present) goBack();
+    if (isSaving.current && isChange) leaveUnasked(goBack);
   }
 
-  const bar = (previous || draft.present) && (
+  const bar = (previous || isChange) && (
     <>
-      {wasRefused && !!problem && (
-        <Text role="alert" kind="caption" centered tint={color.danger}>
-          {problem}
-        </Text>
-      )}
+      {wasRefused && !!problem && <Alert kind="caption" centered tint={color.danger} message={problem} />}
       {wasRefused && better && (
         <Button compact label={`Switch to ${better.name}`} onPress={() => chooseTemplate(better.id)} />
       )}
       <View style={layout.wrap}>
-        <Button
-          label={previous ? 'Back' : 'Cancel'}
-          style={{ flexGrow: 1 }}
-          onPress={() => (previous ? show(previous) : goBack())}
-        />
+        <Button label={previous ? 'Back' : 'Cancel'} style={{ flexGrow: 1 }} onPress={stepBack ?? goBack} />
         {(page === 'ownCycle' || page === 'start') && (
           <Button
             tone="primary"

@@ -1,19 +1,17 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { hoursEcho, PickerField } from '@/components/fields';
+import { PickerField, ShiftHoursField } from '@/components/fields';
 import { SHIFT_NAMES } from '@/content/wording';
 import { Button } from '@/design-system/button';
 import { ChipGroup } from '@/design-system/choices';
-import { TextField } from '@/design-system/field';
 import { Text } from '@/design-system/text';
 import { isClockTime, twelveHoursFrom } from '@/domain/clock';
 import { numericDate } from '@/domain/date-text';
 import { isIsoDate } from '@/domain/dates';
-import { dateRule, shiftLengthRule, timeRule } from '@/domain/input-rules';
 import { hasNightCrews } from '@/domain/templates';
 
 import { templateOf, type StepProps } from './draft';
-import { shiftsUsed } from './draft-checks';
+import { startErrors, timedShifts } from './draft-checks';
 import { FindDays } from './find-days';
 
 function ChangeFields({ draft, change }: StepProps): ReactNode {
@@ -35,7 +33,7 @@ function ChangeFields({ draft, change }: StepProps): ReactNode {
           mode="date"
           label="Starting on"
           value={draft.effectiveFrom}
-          error={dateRule(draft.today)(draft.effectiveFrom)}
+          error={startErrors(draft).effectiveFrom}
           onChange={(effectiveFrom) => change({ effectiveFrom })}
         />
       )}
@@ -58,22 +56,21 @@ function TimeFields({ draft, change }: StepProps): ReactNode {
       isClockTime(time) && { [shift === 'day' ? 'night' : 'day']: twelveHoursFrom(time) };
     change({ starts: { ...starts, ...linked, [shift]: time } });
   };
-  return (isLinked ? (['day', 'night'] as const) : shiftsUsed(template)).map((shift) => (
+  const errors = startErrors(draft);
+  return timedShifts(template).map((shift) => (
     <Fragment key={shift}>
       <PickerField
         mode="time"
         label={`${SHIFT_NAMES[shift]} starts`}
         value={starts[shift]}
-        error={timeRule(starts[shift])}
+        error={errors[`${shift}Start`]}
         onChange={(time) => setStart(shift, time)}
       />
       {template.id === 'custom' && shift !== 't24' && (
-        <TextField
+        <ShiftHoursField
           label={`${SHIFT_NAMES[shift]} length`}
-          inputMode="decimal"
           value={draft.lengths[shift]}
-          hint={hoursEcho(draft.lengths[shift])}
-          error={shiftLengthRule(draft.lengths[shift])}
+          error={errors[`${shift}Length`]}
           onChange={(hours) => change({ lengths: { ...draft.lengths, [shift]: hours } })}
         />
       )}
@@ -99,7 +96,7 @@ export function StartStep(props: StepProps): ReactNode {
               : 'Day 1 of crew A’s cycle, whichever crew you are on'
           }
           value={draft.cycleStart}
-          error={dateRule(draft.today)(draft.cycleStart)}
+          error={startErrors(draft).cycleStart}
           onChange={(cycleStart) => change({ cycleStart })}
         />
       )}

@@ -8,7 +8,7 @@ import { color, radius, size, space } from '@/design-system/tokens';
 import type { CycleShift } from '@/domain/records';
 import { tick } from '@/infrastructure/haptics';
 
-export type Tile = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> & {
+export type Tile = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> & {
   number: number;
   caption: string;
   shift: CycleShift;

@@ -5,10 +5,10 @@ import { CategoryBreakdown } from '@/components/category-breakdown';
 import { openDay, openOvertimeLog } from '@/components/navigation';
 import { PageBody, TabPage } from '@/components/page';
 import { MonthStepper } from '@/components/period-stepper';
-import { balanceText, counted, entryCount, SHIFT_NAMES } from '@/content/wording';
+import { balanceText, counted, entryCount, SHIFT_NAMES, SWAP_DIRECTION_NAMES } from '@/content/wording';
 import { Icon } from '@/design-system/icon';
 import { layout } from '@/design-system/layout';
-import { Figure, ListRow, placeAmong } from '@/design-system/list-row';
+import { Figure, CardRow, placeAmong } from '@/design-system/card-row';
 import { Tappable } from '@/design-system/tappable';
 import { Heading, Text } from '@/design-system/text';
 import { shortDate } from '@/domain/date-text';
@@ -68,13 +68,13 @@ export function SummaryScreen(): ReactNode {
         </View>
         <View style={layout.card}>
           <Heading>Swaps</Heading>
-          <Figure label="They covered me" value={hoursText(swaps.coveredMe)} />
-          <Figure label="I covered them" value={hoursText(swaps.iCovered)} />
+          <Figure label={SWAP_DIRECTION_NAMES.coveredMe} value={hoursText(swaps.coveredMe)} />
+          <Figure label={SWAP_DIRECTION_NAMES.iCovered} value={hoursText(swaps.iCovered)} />
           <Figure label="Balance at month end" value={balanceText(swaps.balanceAtEnd)} />
         </View>
         <View>
           {earlyEdits.map(({ date, shift }, index) => (
-            <ListRow
+            <CardRow
               key={date}
               icon="calendar"
               title={shortDate(date)}

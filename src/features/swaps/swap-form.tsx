@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { hoursEcho, RecordDateField } from '@/components/fields';
+import { MissingRecord } from '@/components/dead-end';
+import { RecordDateField, ShiftHoursField } from '@/components/fields';
 import { goBack } from '@/components/navigation';
 import { RecordForm } from '@/components/record-form';
-import { MissingRecord, useFormRecord } from '@/components/use-form-record';
+import { useFormRecord } from '@/components/use-form-record';
 import { SWAP_DIRECTION_NAMES } from '@/content/wording';
-import { Chip, ChipGroup } from '@/design-system/choices';
-import { showDialog } from '@/design-system/dialog';
+import { Chip, ChipGroup, choicesOf } from '@/design-system/choices';
+import { openDialog } from '@/design-system/dialog';
 import { TextField } from '@/design-system/field';
 import { layout } from '@/design-system/layout';
 import { shortDate } from '@/domain/date-text';
@@ -22,21 +23,23 @@ import { suggestColleagues } from '@/domain/swaps';
 import { useToday } from '@/store/clock';
 import { actions, useRecords } from '@/store/records';
 
-const DIRECTIONS = SWAP_DIRECTIONS.map((value) => ({ value, label: SWAP_DIRECTION_NAMES[value] }));
-
-function offerDayEdit({ date }: { date: IsoDate }): void {
-  const message = `A swap does not change your shift on ${shortDate(date)}. Edit the day so that the calendar and court conflicts follow it.`;
-  void showDialog({ title: 'Swap saved', message, confirm: 'Edit day', cancel: 'Not now' }).then((edit) => {
-    if (edit) router.replace({ pathname: '/edit/day', params: { date } });
-    else goBack();
-  });
-}
+const DIRECTIONS = choicesOf(SWAP_DIRECTIONS, SWAP_DIRECTION_NAMES);
 
 export function SwapForm(): ReactNode {
   const { id, date, stored, isMissing } = useFormRecord('swaps');
   const swaps = useRecords((records) => records.swaps);
   const today = useToday();
+  const navigation = useNavigation();
   if (isMissing) return <MissingRecord />;
+
+  async function offerDayEdit(swap: { date: IsoDate }): Promise<void> {
+    const message = `A swap does not change your shift on ${shortDate(swap.date)}. Edit the day so that the calendar and court conflicts follow it.`;
+    if (await openDialog({ title: 'Swap saved', message, confirm: 'Edit day', cancel: 'Not now' }))
+      router.replace({ pathname: '/edit/day', params: { date: swap.date } });
+    // A browser's Back button closes the question by leaving the form.
+    else if (navigation.isFocused()) goBack();
+  }
+
   return (
     <RecordForm
       title={stored ? 'Edit swap' : 'Add swap'}
@@ -76,12 +79,7 @@ export function SwapForm(): ReactNode {
                 ))}
               </View>
             </View>
-            <TextField
-              label="Hours"
-              inputMode="decimal"
-              hint={hoursEcho(bind('hours').value)}
-              {...bind('hours')}
-            />
+            <ShiftHoursField label="Hours" {...bind('hours')} />
             <View style={layout.wrap}>
               <Chip
                 role="checkbox"

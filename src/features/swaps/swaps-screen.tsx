@@ -8,7 +8,7 @@ import { SwapRow } from '@/components/record-rows';
 import { balanceText } from '@/content/wording';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
-import { Figure } from '@/design-system/list-row';
+import { Figure } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { newestFirst } from '@/domain/collections';
 import { colleagueBalances, swapBalance } from '@/domain/swaps';

@@ -6,20 +6,15 @@ import { BackHandler, Dimensions, Modal } from 'react-native';
 import type { Records, Rotation, TemplateId } from '@/domain/records';
 import { actions } from '@/store/records';
 
+import { rotation } from '../../fixtures/builders';
+
 export const WINDOW = { width: 390, height: 844, scale: 3 };
 
 type Rendered = { type: string; children: Rendered[] | null } | string | null;
 type Launch = { records?: Partial<Records>; route?: string; fontScale?: number };
 
-export const rotationOf = (templateId: TemplateId, crewIndex = 0, startTime = '07:00'): Rotation[] => [
-  {
-    id: 'first',
-    templateId,
-    crewIndex,
-    startTime,
-    cycleStart: '2027-01-01',
-    createdAt: '2027-01-01T12:00:00Z',
-  },
+export const rotationOf = (templateId: TemplateId, crew?: string): Rotation[] => [
+  rotation(templateId, '2027-01-01', crew),
 ];
 
 function strayText(tree: Rendered | Rendered[]): string[] {

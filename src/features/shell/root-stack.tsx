@@ -1,14 +1,12 @@
-import { useFonts } from 'expo-font';
-import { DarkTheme, Stack, ThemeProvider, usePathname, type ErrorBoundaryProps } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { DeadEnd } from '@/components/dead-end';
 import { closeDialog, DialogHost } from '@/design-system/dialog';
-import { FONT_FILES } from '@/design-system/fonts';
+import { useFontsSettled } from '@/design-system/fonts';
 import { layout } from '@/design-system/layout';
 import { ToastHost } from '@/design-system/toast';
 import { color } from '@/design-system/tokens';
@@ -36,17 +34,24 @@ const SCREENS_AFTER_SETUP = [
 enableScreens();
 void preventAutoHideAsync();
 
-export function AppShell(): ReactNode {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+/** Its children are mounted with the first screen. */
+export function RootStack({ children }: { children: ReactNode }): ReactNode {
+  const hasFonts = useFontsSettled();
   const isLoaded = useRecords((records) => records.isLoaded);
-  // A browser swaps fonts in as they arrive; a phone does not.
-  const isReady = isLoaded && (Platform.OS === 'web' || hasFonts || fontError !== null);
+  const isReady = isLoaded && hasFonts;
   useEffect(() => watchRecords(), []);
   useEffect(() => watchClock(), []);
   useEffect(() => {
     if (isReady) hide();
   }, [isReady]);
-  return isReady && <Screens />;
+  return (
+    isReady && (
+      <>
+        <Screens />
+        {children}
+      </>
+    )
+  );
 }
 
 function Screens(): ReactNode {
@@ -77,16 +82,4 @@ function RouteDialogs(): ReactNode {
   const pathname = usePathname();
   useEffect(() => () => closeDialog(), [pathname]);
   return <DialogHost />;
-}
-
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  useEffect(() => hide(), []);
-  return (
-    <DeadEnd
-      title="Something went wrong"
-      message="This screen could not be shown. Your records have not been changed."
-      action="Try again"
-      onAction={retry}
-    />
-  );
 }

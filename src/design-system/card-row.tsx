@@ -25,7 +25,7 @@ type Props = RowPlace & {
   children?: ReactNode;
 };
 
-export function ListRow({
+export function CardRow({
   icon,
   title,
   detail,

@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 
 import { isIsoDate, type IsoDate } from '@/domain/dates';
 import type { Records } from '@/domain/records';
 import { newId } from '@/infrastructure/ids';
 import { useToday } from '@/store/clock';
 import { currentRecords } from '@/store/records';
-
-import { DeadEnd } from './dead-end';
 
 type FormRecord<Item> = { id: string; date: IsoDate; stored?: Item; isMissing: boolean };
 
@@ -23,8 +21,4 @@ export function useFormRecord<Key extends 'overtime' | 'court' | 'swaps' | 'cate
     return { id: id ?? newId(), date: isIsoDate(date) ? date : today, stored, isMissing: !!id && !stored };
   });
   return record;
-}
-
-export function MissingRecord(): ReactNode {
-  return <DeadEnd title="Not found" message="This entry has been deleted." />;
 }

@@ -1,0 +1,2 @@
+/** index.html loads the fonts while the script downloads. */
+export const useFontsSettled = (): boolean => true;
