@@ -41,20 +41,20 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   } = props;
   const [initialValues] = useState(props.initialValues);
   const isBusy = useRef(false);
-  const form = useFormik<Values>({
+  const { values, touched, dirty, setFieldValue, setFieldTouched } = useFormik<Values>({
     initialValues,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit: submit,
   });
   // formik's own errors come a render after the values, which would leave Save open on a wrong form.
-  const errors = formErrors(schema, form.values);
-  const leaveUnasked = useLeaveGuard(form.dirty && !destructive);
+  const errors = formErrors(schema, values);
+  const leaveUnasked = useLeaveGuard(dirty && !destructive);
 
-  function submit(values: Values): Promise<void> {
+  function submit(entered: Values): Promise<void> {
     return commit(
-      () => save(values),
-      () => afterSave(values),
+      () => save(entered),
+      () => afterSave(entered),
     );
   }
 
@@ -75,11 +75,11 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   }
 
   const shownError = (name: string): string | undefined =>
-    form.touched[name] || form.values[name] !== initialValues[name] ? errors[name] : undefined;
+    touched[name] || values[name] !== initialValues[name] ? errors[name] : undefined;
   const bind: Bind<Values> = (name) => ({
-    value: form.values[name],
-    onChange: (value) => void form.setFieldValue(name, value),
-    onBlur: () => void form.setFieldTouched(name),
+    value: values[name],
+    onChange: (value) => void setFieldValue(name, value),
+    onBlur: () => void (errors[name] && setFieldTouched(name)),
     error: shownError(name),
   });
   // Says why Save is blocked while the field at fault has not been visited.
@@ -96,7 +96,8 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
         tone={destructive ? 'danger' : 'primary'}
         label={saveLabel}
         disabled={Object.keys(errors).length > 0}
-        onPress={form.submitForm}
+        // formik's `submitForm` would mark every field as visited, and so draw the form once more.
+        onPress={() => submit(values)}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { openDialog } from '@/design-system/dialog';
@@ -45,6 +45,6 @@ export function useLeaveGuard(hasUnsavedInput: boolean, stepBack?: () => void): 
 
   // Leaving waits for the render that lifts the guard.
   const leaveNow = useEffectEvent(() => exit?.leave());
-  useEffect(() => void leaveNow(), [exit]);
+  useLayoutEffect(() => void leaveNow(), [exit]);
   return (leave) => setExit({ leave });
 }
