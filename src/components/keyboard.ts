@@ -4,6 +4,7 @@ import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'reac
 
 /** Room for the header, the bottom bar and a field's error. */
 const CLEARANCE = 230;
+const FIELD_ROOM = 70;
 
 /** iOS's number pads have no key that closes them, so a drag does. */
 export const KEYBOARD_SCROLL_PROPS = {
@@ -11,16 +12,20 @@ export const KEYBOARD_SCROLL_PROPS = {
   keyboardDismissMode: 'interactive',
 } satisfies ScrollViewProps;
 
-/** Scrolls the focused field clear of the keyboard when that opens. */
-export function useFieldAboveKeyboard(getScroller: () => ScrollView | null | undefined): void {
+/** When the keyboard opens, scrolls the focused field clear of it, or to the top so that what follows shows. */
+export function useFieldAboveKeyboard(
+  getScroller: () => ScrollView | null | undefined,
+  { toTop }: { toTop?: boolean } = {},
+): void {
   const navigation = useNavigation();
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => {
+      const gap = toTop ? endCoordinates.screenY - FIELD_ROOM : CLEARANCE;
       // None has focus when the keyboard belongs to a native picker.
       const input = TextInput.State.currentlyFocusedInput();
       if (input && navigation.isFocused())
-        getScroller()?.scrollResponderScrollNativeHandleToKeyboard(input, CLEARANCE, true);
+        getScroller()?.scrollResponderScrollNativeHandleToKeyboard(input, gap, true);
     });
     return () => subscription.remove();
-  }, [getScroller, navigation]);
+  }, [getScroller, navigation, toTop]);
 }

@@ -32,7 +32,7 @@ export function RecordList<Item extends { id: string }>({
   emptyHint,
 }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Line<Item>>>(null);
-  useFieldAboveKeyboard(() => list.current?.getNativeScrollRef());
+  useFieldAboveKeyboard(() => list.current?.getNativeScrollRef(), { toTop: true });
   const lines = groups
     .filter(({ records }) => records.length > 0)
     .flatMap((group): Line<Item>[] => [

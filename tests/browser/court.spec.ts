@@ -1,4 +1,5 @@
-import { expect, NIGHTS, test } from './fixtures';
+import { court } from '../fixtures/builders';
+import { expect, NIGHTS, test, TOURS } from './fixtures';
 
 const DUTY = 'On duty this day';
 const REST = 'Morning after night/24h tour';
@@ -52,4 +53,20 @@ test('the browser’s Back from "Swap saved" leaves only the form', async ({ use
   await expect(user.dialog()).toBeHidden();
   await user.press(/^Smith/);
   await expect(user.field('Hours')).toHaveValue('10 h 40 min');
+});
+
+test.describe('with 300 court dates', () => {
+  const dates = Array.from({ length: 300 }, (_, id) => court(`${id}`, { caseRef: `CR-${id}` }));
+  test.use({ records: { ...TOURS, court: dates } });
+
+  test('the list keeps its place, and draws few rows, while an entry is edited', async ({ user, page }) => {
+    await user.open('/court');
+    await user.button(/^CR-0/).hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(user.button(/^CR-0/)).not.toBeInViewport();
+    await page.mouse.click(200, 400);
+    await user.save({ Note: 'Bring the file' });
+    await expect(user.text('Bring the file')).toBeInViewport();
+    expect(await page.getByText(/^CR-/).count()).toBeLessThan(50);
+  });
 });

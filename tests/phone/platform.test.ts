@@ -146,6 +146,15 @@ describe('a swipe', () => {
   });
 });
 
+test('only the days of the shown month can take the focus', async () => {
+  await launch({ records });
+  await tap('Next month');
+  const days = screen.getAllByTestId(/^day-/, { includeHiddenElements: true });
+  const reachable = days.filter(({ props }) => props.focusable || props.accessible);
+  expect(days).toHaveLength(31 + 28 + 31);
+  expect(reachable.map(({ props }) => props.testID.slice(4, 11))).toEqual(Array(28).fill('2027-02'));
+});
+
 describe('large text', () => {
   it('turns the month into a list of weeks whose days open', async () => {
     await launch({ records, fontScale: 2 });

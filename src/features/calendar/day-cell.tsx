@@ -27,7 +27,7 @@ export function EditedMark(): ReactNode {
   return <View style={styles.edited} />;
 }
 
-type Props = DayPresentation & { isToday: boolean; isNarrow: boolean };
+type Props = DayPresentation & { isToday: boolean; isNarrow: boolean; isSkipped: boolean };
 
 export const DayCell = memo(function DayCell({
   date,
@@ -39,6 +39,7 @@ export const DayCell = memo(function DayCell({
   spokenLabel,
   isToday,
   isNarrow,
+  isSkipped,
 }: Props): ReactNode {
   const { ink, fill, icon } = shiftLook(shift);
   return (
@@ -47,6 +48,7 @@ export const DayCell = memo(function DayCell({
       aria-label={spokenLabel}
       aria-current={isToday ? 'date' : undefined}
       accessibilityHint={isToday ? 'Today' : undefined}
+      {...(isSkipped && { accessible: false, focusable: false })}
       style={[cellStyles.cell, { backgroundColor: fill }]}
       onPress={() => openDay(date)}
     >

@@ -27,7 +27,13 @@ export function WeekdayRow(): ReactNode {
   );
 }
 
-export const MonthGrid = memo(function MonthGrid({ month }: { month: IsoMonth }): ReactNode {
+export const MonthGrid = memo(function MonthGrid({
+  month,
+  isSkipped,
+}: {
+  month: IsoMonth;
+  isSkipped: boolean;
+}): ReactNode {
   // A save shows on its own screen first; the months behind it catch up afterwards.
   const records = useDeferredValue(useAllRecords());
   const today = useToday();
@@ -36,7 +42,13 @@ export const MonthGrid = memo(function MonthGrid({ month }: { month: IsoMonth })
     <View key={row} style={styles.week}>
       {week.map((date, column) =>
         date ? (
-          <DayCell key={date} {...presentDay(records, date)} isToday={date === today} isNarrow={isNarrow} />
+          <DayCell
+            key={date}
+            {...presentDay(records, date)}
+            isToday={date === today}
+            isNarrow={isNarrow}
+            isSkipped={isSkipped}
+          />
         ) : (
           <View key={column} style={cellStyles.cell} />
         ),

@@ -25,9 +25,14 @@ export function MonthPages({
         key={page}
         aria-hidden={isAside}
         {...(Platform.OS === 'web' && { inert: isAside })}
-        style={[styles.page, isAside && styles.aside, { left: `${(slot + offset) * 100}%` }]}
+        style={[
+          styles.page,
+          isAside && styles.aside,
+          { transform: [{ translateX: `${(slot + offset) * 100}%` }] },
+        ]}
       >
-        <MonthGrid month={page} />
+        {/* A phone has no `inert`, so there each day is taken out of the keyboard's reach. */}
+        <MonthGrid month={page} isSkipped={Platform.OS !== 'web' && page !== (settled || month)} />
       </View>
     );
   });
