@@ -48,6 +48,13 @@
         outline-offset: -2px;
         box-shadow: none;
       }
+      /* See record-list.tsx. */
+      #root [data-holds-list] {
+        display: flex !important;
+      }
+      #root [data-holds-list][aria-hidden='true'] {
+        visibility: hidden;
+      }
       dialog::backdrop {
         background: none;
       }

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/card-row';
@@ -19,12 +18,6 @@ type Props<Item> = {
   emptyHint: string;
 };
 
-/** In a browser a covered screen has no size, so its list would draw every row and lose its place. */
-function PausedWhileCovered({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
-  return <Activity mode={isCovered ? 'hidden' : 'visible'}>{children}</Activity>;
-}
-
 export function RecordList<Item extends { id: string }>({
   groups,
   Row,
@@ -33,6 +26,13 @@ export function RecordList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Line<Item>>>(null);
   useFieldAboveKeyboard(() => list.current?.getNativeScrollRef(), { toTop: true });
+  // A browser gives a covered screen no size, so its list would draw every row and lose its place.
+  // index.html keeps what is marked here laid out, but unseen.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    let node: HTMLElement | null = list.current?.getScrollableNode();
+    for (; node; node = node.parentElement) node.dataset.holdsList = '';
+  }, []);
   const lines = groups
     .filter(({ records }) => records.length > 0)
     .flatMap((group): Line<Item>[] => [
@@ -40,38 +40,36 @@ export function RecordList<Item extends { id: string }>({
       ...group.records.map((record, index, all) => ({ record, place: placeAmong(index, all) })),
     ]);
   return (
-    <PausedWhileCovered>
-      <FlashList
-        data={lines}
-        ref={list}
-        {...KEYBOARD_SCROLL_PROPS}
-        contentContainerStyle={styles.content}
-        drawDistance={120}
-        // Each batch costs a layout pass before the list shows, and the default batch is two rows.
-        overrideProps={{ initialDrawBatchSize: 6 }}
-        // Otherwise an entry added at the top would be hidden above the fold.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}
-        getItemType={(line) => ('group' in line ? 'group' : 'record')}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Text centered tint={color.quiet} style={styles.hint}>
-            {emptyHint}
-          </Text>
-        }
-        renderItem={({ item }) =>
-          'group' in item ? (
-            <View style={styles.group}>
-              <SectionTitle title={item.group.title}>
-                {!!item.group.total && <Text kind="label">{item.group.total}</Text>}
-              </SectionTitle>
-            </View>
-          ) : (
-            <Row showDate record={item.record} {...item.place} />
-          )
-        }
-      />
-    </PausedWhileCovered>
+    <FlashList
+      data={lines}
+      ref={list}
+      {...KEYBOARD_SCROLL_PROPS}
+      contentContainerStyle={styles.content}
+      drawDistance={120}
+      // Each batch costs a layout pass before the list shows, and the default batch is two rows.
+      overrideProps={{ initialDrawBatchSize: 6 }}
+      // Otherwise an entry added at the top would be hidden above the fold.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}
+      getItemType={(line) => ('group' in line ? 'group' : 'record')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text centered tint={color.quiet} style={styles.hint}>
+          {emptyHint}
+        </Text>
+      }
+      renderItem={({ item }) =>
+        'group' in item ? (
+          <View style={styles.group}>
+            <SectionTitle title={item.group.title}>
+              {!!item.group.total && <Text kind="label">{item.group.total}</Text>}
+            </SectionTitle>
+          </View>
+        ) : (
+          <Row showDate record={item.record} {...item.place} />
+        )
+      }
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { absorbRepeatTap } from '@/design-system/tap-shield';
 import { showProblem } from '@/design-system/toast';
 import { tick } from '@/infrastructure/haptics';
 import type { SaveResult } from '@/store/records-store';
@@ -13,7 +14,11 @@ const PROBLEMS: Record<Exclude<SaveResult, 'saved'>, string> = {
 /** Tells the user how a save went, and resolves to whether it worked. */
 export async function reportSave(saving: Promise<SaveResult>): Promise<boolean> {
   const result = await saving;
-  if (result === 'saved') tick();
-  else showProblem(PROBLEMS[result]);
-  return result === 'saved';
+  if (result !== 'saved') {
+    showProblem(PROBLEMS[result]);
+    return false;
+  }
+  tick();
+  absorbRepeatTap();
+  return true;
 }

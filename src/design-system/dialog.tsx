@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { Button } from './button';
 import { layout } from './layout';
 import { Overlay } from './overlay';
+import { TapShield } from './tap-shield';
 import { Heading, Text } from './text';
 import { color, radius, space } from './tokens';
 
@@ -61,6 +62,7 @@ export function DialogHost(): ReactNode {
           </View>
         </View>
       </View>
+      <TapShield />
     </Overlay>
   );
 }

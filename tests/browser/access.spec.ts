@@ -83,7 +83,10 @@ const VIEWS: Record<string, [route: string, ...taps: (string | RegExp)[]]> = {
 const clippedText = (page: Page): Promise<string[]> =>
   page.evaluate(() =>
     [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
-      .filter((text) => text.textContent && text.checkVisibility() && !text.closest('[inert]'))
+      .filter(
+        (text) =>
+          text.textContent && text.checkVisibility({ visibilityProperty: true }) && !text.closest('[inert]'),
+      )
       .filter((text) => {
         const range = document.createRange();
         range.selectNodeContents(text);

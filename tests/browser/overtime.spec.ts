@@ -50,6 +50,22 @@ test('typed hours are echoed or refused with the cause, and a double tap saves o
   expect(await user.stored('overtime')).toMatchObject([{ hours: 2.5 }]);
 });
 
+test('the second half of a double tap on Save presses nothing on the next screen', async ({ user, page }) => {
+  await user.open();
+  await user.press('Add overtime');
+  await user.press('2 h');
+  const { x, y, width } = (await user.button('Save').boundingBox())!;
+  await page.clock.pauseAt('2026-01-14T12:10:00-05:00');
+  await page.touchscreen.tap(x + width / 2, y + 20);
+  await expect(user.heading('Calendar')).toBeVisible();
+  await page.touchscreen.tap(x + width / 2, y + 20);
+  await page.clock.resume();
+  await user.seesDay('2026-01-13', '24-hour tour, 2 h overtime');
+  await expect(page).toHaveURL('/');
+  await user.tab('Swaps').tap();
+  await expect(user.heading('Swaps')).toBeVisible();
+});
+
 test('overtime from before the cycle start stays reachable', async ({ user }) => {
   await user.open();
   await user.press('Add overtime');
@@ -114,6 +130,22 @@ test.describe('with entries', () => {
     await expect(totals).toHaveText(/^14 h3 entries/);
     await user.fill({ To: '2026-01-01' });
     await expect(user.text('The last day is before the first.')).toBeVisible();
+  });
+
+  test('the log follows entries that are moved out of it or deleted', async ({ user }) => {
+    await user.open('/overtime');
+    await user.press(/^Detail/);
+    await user.save({ Date: '2026-03-01' });
+    for (const totals of [/^3\.5 h2 entries/, /^1\.5 h1 entry/]) {
+      await expect(user.part('overtime-totals')).toHaveText(totals);
+      await user
+        .button(/^Holdover/)
+        .first()
+        .tap();
+      await user.press('Delete');
+      await user.answer('Delete');
+    }
+    await expect(user.text('No overtime in this period.')).toBeVisible();
   });
 
   test('categories are added, renamed, archived and restored', async ({ user }) => {

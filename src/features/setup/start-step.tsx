@@ -37,6 +37,12 @@ function ChangeFields({ draft, change }: StepProps): ReactNode {
           onChange={(effectiveFrom) => change({ effectiveFrom })}
         />
       )}
+      {draft.replaces && (
+        <Text kind="caption">
+          Past days change too.
+          {!draft.present?.effectiveFrom && ' The calendar will have no shifts before the cycle start.'}
+        </Text>
+      )}
       <Text kind="caption">
         Your records and edited days are kept. Edited days may now differ from the new pattern.
       </Text>

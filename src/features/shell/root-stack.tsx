@@ -8,6 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import { closeDialog, DialogHost } from '@/design-system/dialog';
 import { useFontsSettled } from '@/design-system/fonts';
 import { layout } from '@/design-system/layout';
+import { TapShield } from '@/design-system/tap-shield';
 import { ToastHost } from '@/design-system/toast';
 import { color } from '@/design-system/tokens';
 import { watchClock } from '@/store/clock';
@@ -72,6 +73,7 @@ function Screens(): ReactNode {
         </Stack>
         <RouteDialogs />
         <ToastHost />
+        <TapShield />
       </View>
     </ThemeProvider>
   );
