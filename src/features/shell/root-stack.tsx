@@ -8,7 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import { closeDialog, DialogHost } from '@/design-system/dialog';
 import { useFontsSettled } from '@/design-system/fonts';
 import { layout } from '@/design-system/layout';
-import { TapShield } from '@/design-system/tap-shield';
+import { noteTouch, TapShield } from '@/design-system/tap-shield';
 import { ToastHost } from '@/design-system/toast';
 import { color } from '@/design-system/tokens';
 import { watchClock } from '@/store/clock';
@@ -60,7 +60,7 @@ function Screens(): ReactNode {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
-      <View role="main" style={layout.fill}>
+      <View role="main" style={layout.fill} onStartShouldSetResponderCapture={noteTouch}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isSetUp}>
             {SCREENS_AFTER_SETUP.map((name) => (
