@@ -48,7 +48,7 @@
         outline-offset: -2px;
         box-shadow: none;
       }
-      /* See record-list.tsx. */
+      /* See list-host.web.tsx. */
       #root [data-holds-list] {
         display: flex !important;
       }

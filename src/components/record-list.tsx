@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 
 import { KEYBOARD_SCROLL_PROPS, useFieldAboveKeyboard } from './keyboard';
+import { ListCell, ListHost } from './list-host';
 
 type RecordGroup<Item> = { title: string; total?: string; records: readonly Item[] };
 
@@ -26,13 +27,6 @@ export function RecordList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Line<Item>>>(null);
   useFieldAboveKeyboard(() => list.current?.getNativeScrollRef(), { toTop: true });
-  // A browser gives a covered screen no size, so its list would draw every row and lose its place.
-  // index.html keeps what is marked here laid out, but unseen.
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    let node: HTMLElement | null = list.current?.getScrollableNode();
-    for (; node; node = node.parentElement) node.dataset.holdsList = '';
-  }, []);
   const lines = groups
     .filter(({ records }) => records.length > 0)
     .flatMap((group): Line<Item>[] => [
@@ -40,36 +34,39 @@ export function RecordList<Item extends { id: string }>({
       ...group.records.map((record, index, all) => ({ record, place: placeAmong(index, all) })),
     ]);
   return (
-    <FlashList
-      data={lines}
-      ref={list}
-      {...KEYBOARD_SCROLL_PROPS}
-      contentContainerStyle={styles.content}
-      drawDistance={120}
-      // Each batch costs a layout pass before the list shows, and the default batch is two rows.
-      overrideProps={{ initialDrawBatchSize: 6 }}
-      // Otherwise an entry added at the top would be hidden above the fold.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}
-      getItemType={(line) => ('group' in line ? 'group' : 'record')}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Text centered tint={color.quiet} style={styles.hint}>
-          {emptyHint}
-        </Text>
-      }
-      renderItem={({ item }) =>
-        'group' in item ? (
-          <View style={styles.group}>
-            <SectionTitle title={item.group.title}>
-              {!!item.group.total && <Text kind="label">{item.group.total}</Text>}
-            </SectionTitle>
-          </View>
-        ) : (
-          <Row showDate record={item.record} {...item.place} />
-        )
-      }
-    />
+    <ListHost>
+      <FlashList
+        data={lines}
+        ref={list}
+        {...KEYBOARD_SCROLL_PROPS}
+        contentContainerStyle={styles.content}
+        drawDistance={120}
+        // Each batch costs a layout pass before the list shows, and the default batch is two rows.
+        overrideProps={{ initialDrawBatchSize: 6 }}
+        // Otherwise an entry added at the top would be hidden above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={(line) => ('group' in line ? line.group.title : line.record.id)}
+        getItemType={(line) => ('group' in line ? 'group' : 'record')}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Text centered tint={color.quiet} style={styles.hint}>
+            {emptyHint}
+          </Text>
+        }
+        renderItem={({ item }) =>
+          'group' in item ? (
+            <View style={styles.group}>
+              <SectionTitle title={item.group.title}>
+                {!!item.group.total && <Text kind="label">{item.group.total}</Text>}
+              </SectionTitle>
+            </View>
+          ) : (
+            <Row showDate record={item.record} {...item.place} />
+          )
+        }
+      />
+    </ListHost>
   );
 }
 

@@ -69,4 +69,21 @@ test.describe('with 300 court dates', () => {
     await expect(user.text('Bring the file')).toBeInViewport();
     expect(await page.getByText(/^CR-/).count()).toBeLessThan(50);
   });
+
+  test('Tab and Shift+Tab visit every row in order, though rows are recycled', async ({ user, page }) => {
+    const row = (id: number) =>
+      page.getByRole('button').filter({ has: page.getByText(`CR-${id}`, { exact: true }) });
+    await user.open('/court');
+    await user.button('Add court date').focus();
+    const down = [...Array(40).keys()];
+    for (const [key, ids] of [
+      ['Tab', down],
+      ['Shift+Tab', down.toReversed().slice(1)],
+    ] as const)
+      for (const id of ids) {
+        await expect(row(id)).toBeAttached();
+        await page.keyboard.press(key);
+        await expect(row(id)).toBeFocused();
+      }
+  });
 });

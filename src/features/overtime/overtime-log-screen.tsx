@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { startTransition, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CategoryBreakdown } from '@/components/category-breakdown';
@@ -38,7 +38,8 @@ function NoteSearch({ onChange }: { onChange: (search: string) => void }): React
       value={text}
       onChange={(typed) => {
         setText(typed);
-        startTransition(() => onChange(typed));
+        // Not a transition: FlashList throws if a row is measured while a shorter list is half drawn.
+        setTimeout(() => onChange(typed));
       }}
     />
   );

@@ -1,0 +1,2 @@
+export { Fragment as ListHost } from 'react';
+export { View as ListCell } from 'react-native';
