@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SwipeDownload } from '@/features/calendar/month-pager';
+import { SwipeDownload } from '@/features/calendar/swipe';
 import { RootStack } from '@/features/shell/root-stack';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';

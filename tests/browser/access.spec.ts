@@ -85,7 +85,9 @@ const clippedText = (page: Page): Promise<string[]> =>
     [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
       .filter(
         (text) =>
-          text.textContent && text.checkVisibility({ visibilityProperty: true }) && !text.closest('[inert]'),
+          text.textContent &&
+          text.checkVisibility({ visibilityProperty: true }) &&
+          !text.closest('[aria-hidden=true] button'),
       )
       .filter((text) => {
         const range = document.createRange();

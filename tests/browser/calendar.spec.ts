@@ -57,7 +57,7 @@ test.describe('at first launch', () => {
     page,
     context,
   }) => {
-    const download = page.waitForResponse('**/swipe-pager-*.js');
+    const download = page.waitForResponse('**/swipe-track-*.js');
     await user.open();
     await (await download).finished();
     await context.setOffline(true);
@@ -68,12 +68,25 @@ test.describe('at first launch', () => {
   });
 });
 
-test('ten quick taps on Next land on the right month', async ({ user, page }) => {
+test('ten quick taps on Next land on the right month, with no blank frame', async ({ user, page }) => {
   await user.open();
+  // Each frame's title, beside the label of the day in the middle of the grid.
+  const frames = await page.evaluateHandle(() => {
+    const seen: [string, string][] = [];
+    requestAnimationFrame(function look() {
+      const day = document.elementFromPoint(195, 520)?.closest('button');
+      seen.push([document.querySelector('[data-testid=month-title]')!.textContent, day?.ariaLabel ?? '']);
+      requestAnimationFrame(look);
+    });
+    return seen;
+  });
   const { x, y } = (await user.button('Next month').boundingBox())!;
   for (let tap = 0; tap < 10; tap++) await page.touchscreen.tap(x + 20, y + 20);
   await seesWholeMonth(user, 'November 2026');
   await expect(user.days()).toHaveCount(30);
+  const seen = await frames.jsonValue();
+  expect(new Set(seen.map(([title]) => title)).size).toBeGreaterThan(2);
+  expect(seen.filter(([title, day]) => !day.includes(title.split(' ')[0]!))).toEqual([]);
 });
 
 test('months off screen are hidden from screen readers and the keyboard', async ({ user, page }) => {

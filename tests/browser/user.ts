@@ -68,9 +68,11 @@ export class User {
     await expect(this.heading('Which rotation do you work?')).toBeVisible();
   }
 
-  /** The grid is drawn anew, and can be swiped, once the swipe libraries have arrived. */
+  /** The grid can be swiped once the swipe libraries have arrived. */
   async waitForSwipe(): Promise<void> {
-    await expect(this.page.locator('[style*="touch-action: pan-y"] [inert]').first()).toBeAttached();
+    await expect(
+      this.page.locator('[style*="touch-action: pan-y"] [aria-hidden=true] button').first(),
+    ).toBeAttached();
   }
 
   async seesMonth(title: string): Promise<void> {

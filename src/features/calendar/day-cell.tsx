@@ -48,7 +48,7 @@ export const DayCell = memo(function DayCell({
       aria-label={spokenLabel}
       aria-current={isToday ? 'date' : undefined}
       accessibilityHint={isToday ? 'Today' : undefined}
-      {...(isSkipped && { accessible: false, focusable: false })}
+      {...(isSkipped && { accessible: false, focusable: false, tabIndex: -1 })}
       style={[cellStyles.cell, { backgroundColor: fill }]}
       onPress={() => openDay(date)}
     >

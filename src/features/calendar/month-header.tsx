@@ -18,9 +18,9 @@ import { firstDayOf } from '@/domain/rotation-history';
 import { scheduledTotals } from '@/domain/schedule';
 import { useAllRecords } from '@/store/records';
 
-import type { PagerProps } from './month-pages';
+import type { ShownMonth } from './shown-month';
 
-export function MonthHeader({ month, range, onChange }: PagerProps): ReactNode {
+export function MonthHeader({ month, range, show }: ShownMonth): ReactNode {
   const records = useAllRecords();
   const { shifts } = scheduledTotals(records, datesOfMonth(month));
   const overtime = sumHours(inMonth(records.overtime, month));
@@ -30,7 +30,7 @@ export function MonthHeader({ month, range, onChange }: PagerProps): ReactNode {
         testID="month-title"
         value={month}
         range={range}
-        onChange={onChange}
+        onChange={show}
         onTitlePress={() => router.navigate({ pathname: '/year', params: { year: yearOf(month) } })}
       />
       <Tappable
