@@ -16,6 +16,9 @@ export class Refusal extends Error {
 
 type Held = Document & { text: string | null; isSetAside?: boolean };
 
+const needsRepair = (held: Held): held is Held & { damage: string } =>
+  held.damage !== undefined && !held.isSetAside;
+
 /**
  * The seven documents, and the rules that keep a read or a write from losing any of them.
  * Calls must not overlap: the store runs them through its queue.
@@ -46,9 +49,18 @@ export class Vault {
     return [...this.held.values()].some(({ isNewer }) => isNewer);
   }
 
-  /** Reads every document. Never rejects. */
+  get needsRepair(): boolean {
+    return [...this.held.values()].some(needsRepair);
+  }
+
+  /** Reads every document and writes nothing. Never rejects. */
+  look(): Promise<void> {
+    return this.fetch(COLLECTION_KEYS);
+  }
+
+  /** Reads every document and repairs what is damaged. Never rejects. */
   async refresh(): Promise<void> {
-    await this.fetch(COLLECTION_KEYS);
+    await this.look();
     await this.repair();
   }
 
@@ -101,7 +113,7 @@ export class Vault {
     for (const [key, held] of [...this.held]) {
       // On iOS any write would make a forgotten key permanent.
       if (this.hasUnread) return;
-      if (held.damage === undefined || held.isSetAside) continue;
+      if (!needsRepair(held)) continue;
       try {
         await this.setAside(key, held.damage);
       } catch {

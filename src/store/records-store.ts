@@ -57,7 +57,12 @@ export function createRecordsStore(storage: Storage): RecordsStore {
   }
 
   const enqueue = (work: Work): Promise<SaveResult> => inTurn(() => aloneAmongTabs(async () => work(vault)));
-  const load = (): Promise<SaveResult> => inTurn(() => vault.refresh());
+  const load = (): Promise<SaveResult> =>
+    inTurn(async () => {
+      await vault.look();
+      // A repair writes, so it waits for other tabs and reads again.
+      if (vault.needsRepair) await aloneAmongTabs(() => vault.refresh());
+    });
 
   // A second tap shares the first one's outcome. Queued behind it, it would be reported as a failure.
   const deleteAll = (): Promise<SaveResult> =>
