@@ -18,11 +18,12 @@ export function PickerField({
   aside,
   hint,
   error,
+  inline,
   ...input
-}: Props & { mode: 'date' | 'time' }): ReactNode {
+}: Props & { mode: 'date' | 'time'; inline?: boolean }): ReactNode {
   const today = useToday();
   return (
-    <Field {...{ label, aside, hint, error }}>
+    <Field {...{ label, aside, hint, error, inline }}>
       <PickerInput
         label={label}
         invalid={!!error}

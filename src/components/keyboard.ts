@@ -1,15 +1,15 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
+import { Keyboard, Platform, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
 /** Room for the header, the bottom bar and a field's error. */
-const CLEARANCE = 230;
-const FIELD_ROOM = 70;
+const CLEARANCE = 290;
+const FIELD_ROOM = 100;
 
 /** iOS's number pads have no key that closes them, so a drag does. */
 export const KEYBOARD_SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'interactive',
+  keyboardDismissMode: Platform.OS === 'android' ? 'on-drag' : 'interactive',
 } satisfies ScrollViewProps;
 
 /** When the keyboard opens, scrolls the focused field clear of it, or to the top so that what follows shows. */
@@ -20,7 +20,7 @@ export function useFieldAboveKeyboard(
   const navigation = useNavigation();
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => {
-      const gap = toTop ? endCoordinates.screenY - FIELD_ROOM : CLEARANCE;
+      const gap = Math.min(endCoordinates.screenY - FIELD_ROOM, toTop ? Infinity : CLEARANCE);
       // None has focus when the keyboard belongs to a native picker.
       const input = TextInput.State.currentlyFocusedInput();
       if (input && navigation.isFocused())

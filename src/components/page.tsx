@@ -60,14 +60,20 @@ export function PageFrame({ bar, testID, children }: FrameProps): ReactNode {
   );
 }
 
-export function PushedPage({ title, children, ...frame }: FrameProps & { title: string }): ReactNode {
+export function PushedPage({
+  title,
+  action,
+  children,
+  ...frame
+}: FrameProps & { title: string; action?: ReactNode }): ReactNode {
   return (
     <PageFrame {...frame}>
       <View style={styles.pushedHeader}>
         <IconButton bare icon="back" label="Back" onPress={goBack} />
-        <Heading level={1} kind="heading" centered maxFontSizeMultiplier={1.4} style={layout.fill}>
+        <Heading level={1} kind="heading" centered maxFontSizeMultiplier={1.4} style={styles.pushedTitle}>
           {title}
         </Heading>
+        {action ?? <View style={styles.balance} />}
       </View>
       {children}
     </PageFrame>
@@ -95,9 +101,11 @@ const styles = StyleSheet.create({
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.xs,
-    paddingRight: size.touch + space.xs,
+    paddingHorizontal: space.xs,
   },
+  pushedTitle: { flexGrow: 1 },
+  // Centres the title, and gives way before the title would wrap.
+  balance: { flexGrow: 1000, maxWidth: size.touch },
   body: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
   bar: { paddingTop: space.md, borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.card },
   barContent: { paddingHorizontal: space.lg, gap: space.sm },

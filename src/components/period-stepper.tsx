@@ -10,14 +10,16 @@ import { layout } from '@/design-system/layout';
 import { Tappable } from '@/design-system/tappable';
 import { Text } from '@/design-system/text';
 import { size, space } from '@/design-system/tokens';
-import { monthAbbreviation, monthAndYear } from '@/domain/date-text';
+import { monthAbbreviation, monthAndYear, rangeTitle } from '@/domain/date-text';
 import {
   hasMonth,
   monthOf,
   monthsOfYear,
+  plusDays,
   plusMonths,
   yearOf,
   type DateRange,
+  type IsoDate,
   type IsoMonth,
 } from '@/domain/dates';
 
@@ -81,6 +83,7 @@ function MonthChooser({ value, range, onChange }: Props<IsoMonth>): ReactNode {
       <ChipGroup
         hideLabel
         label="Month"
+        columns={3}
         choices={choices}
         value={value}
         onChange={(month) => {
@@ -109,6 +112,26 @@ export function MonthStepper({
       isLast={value >= monthOf(range.last)}
       onStep={(step) => onChange(plusMonths(value, step))}
       onTitlePress={onTitlePress ?? choose}
+    />
+  );
+}
+
+type DatesProps = Pick<StepperProps, 'onTitlePress'> & {
+  value: DateRange | undefined;
+  range: DateRange;
+  /** Gets the day just before or after the dates. */
+  onStepTo: (date: IsoDate) => void;
+};
+
+export function DatesStepper({ value, range, onStepTo, onTitlePress }: DatesProps): ReactNode {
+  return (
+    <Stepper
+      unit="period"
+      title={value ? rangeTitle(value) : 'Choose dates'}
+      isFirst={!value || value.first <= range.first}
+      isLast={!value || value.last >= range.last}
+      onStep={(step) => value && onStepTo(plusDays(step > 0 ? value.last : value.first, step))}
+      onTitlePress={onTitlePress}
     />
   );
 }

@@ -10,7 +10,8 @@ import { Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
 import { wallTimeOf } from '@/domain/clock';
 import { shortDate } from '@/domain/date-text';
-import { atLocalNoon, type DateRange } from '@/domain/dates';
+import { atLocalNoon, yearOf, type DateRange } from '@/domain/dates';
+import { useToday } from '@/store/clock';
 
 export type PickerInputProps = TextValue & {
   mode: 'date' | 'time';
@@ -31,6 +32,7 @@ export function PickerInput({
   testID,
 }: PickerInputProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const year = yearOf(useToday());
   const isDate = mode === 'date';
   const shown = isDate ? shortDate(value) : value;
   return (
@@ -52,7 +54,8 @@ export function PickerInput({
       {isOpen && (
         <DateTimePicker
           mode={mode}
-          value={isDate ? atLocalNoon(value) : new Date(`2001-01-15T${value}:00`)}
+          // This year, because Hermes and the picker can disagree on a zone's offset in the past.
+          value={isDate ? atLocalNoon(value) : new Date(`${year}-01-15T${value}:00`)}
           minimumDate={range && atLocalNoon(range.first)}
           maximumDate={range && atLocalNoon(range.last)}
           display={Platform.OS === 'android' ? 'default' : isDate ? 'inline' : 'spinner'}

@@ -21,6 +21,7 @@ type Props<Values> = {
   initialValues: Values;
   schema: AnyObjectSchema;
   save: (values: Values) => Promise<SaveResult>;
+  confirmation?: (values: Values) => string;
   saveLabel?: string;
   destructive?: boolean;
   afterSave?: (values: Values) => void;
@@ -33,6 +34,7 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
     title,
     schema,
     save,
+    confirmation,
     saveLabel = 'Save',
     destructive,
     afterSave = goBack,
@@ -55,13 +57,14 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
     return commit(
       () => save(entered),
       () => afterSave(entered),
+      confirmation?.(entered),
     );
   }
 
-  async function commit(write: () => Promise<SaveResult>, leave: () => void): Promise<void> {
+  async function commit(write: () => Promise<SaveResult>, leave: () => void, done?: string): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-    if (await reportSave(write())) leaveUnasked(leave);
+    if (await reportSave(write(), done)) leaveUnasked(leave);
     else isBusy.current = false;
   }
 

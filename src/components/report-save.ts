@@ -1,5 +1,5 @@
 import { absorbRepeatTap } from '@/design-system/tap-shield';
-import { showProblem } from '@/design-system/toast';
+import { hideToast, showConfirmation, showProblem } from '@/design-system/toast';
 import { tick } from '@/infrastructure/haptics';
 import type { SaveResult } from '@/store/records-store';
 
@@ -12,12 +12,14 @@ const PROBLEMS: Record<Exclude<SaveResult, 'saved'>, string> = {
 };
 
 /** Tells the user how a save went, and resolves to whether it worked. */
-export async function reportSave(saving: Promise<SaveResult>): Promise<boolean> {
+export async function reportSave(saving: Promise<SaveResult>, confirmation?: string): Promise<boolean> {
   const result = await saving;
   if (result !== 'saved') {
     showProblem(PROBLEMS[result]);
     return false;
   }
+  if (confirmation) showConfirmation(confirmation);
+  else hideToast();
   tick();
   absorbRepeatTap();
   return true;

@@ -44,7 +44,7 @@ export const entryCount = (count: number): string => counted(count, 'entry', 'en
 export const joined = (parts: (string | false | undefined)[], separator = ' · '): string =>
   parts.filter(Boolean).join(separator);
 
-export function dayLabel(date: string, today: string): string {
+export function relativeDay(date: string, today: string): string {
   const day = dayFromToday(date, today);
   return day.charAt(0).toUpperCase() + day.slice(1);
 }

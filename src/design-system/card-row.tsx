@@ -21,6 +21,7 @@ type Props = RowPlace & {
   detail?: string;
   value?: string;
   tint?: string;
+  action?: ReactNode;
   onPress?: () => void;
   children?: ReactNode;
 };
@@ -31,18 +32,19 @@ export function CardRow({
   detail,
   value,
   tint,
+  action,
   isFirst,
   isLast,
   onPress,
   children,
 }: Props): ReactNode {
-  const style = [styles.row, isFirst && styles.first, isLast && styles.last];
+  const style = [styles.row, !!action && styles.wraps, isFirst && styles.first, isLast && styles.last];
   const content = (
     <>
       <View style={styles.tile}>
         <Icon name={icon} tint={tint} />
       </View>
-      <View style={layout.fill}>
+      <View style={action ? styles.besideAction : layout.fill}>
         <View style={styles.titleLine}>
           <Text kind="label" tint={tint}>
             {title}
@@ -52,6 +54,7 @@ export function CardRow({
         {!!detail && <Text kind="caption">{detail}</Text>}
         {children}
       </View>
+      {action}
       {onPress && <Icon name="forward" size={16} tint={color.quiet} />}
     </>
   );
@@ -96,6 +99,8 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  wraps: { flexWrap: 'wrap' },
+  besideAction: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   tile: {
     width: 38,

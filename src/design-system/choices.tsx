@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { tick } from '@/infrastructure/haptics';
 
@@ -8,6 +8,8 @@ import { layout } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { color, radius, size, space } from './tokens';
+
+const MARK_SIZE = 14;
 
 type Choice<Value> = { value: Value; label: string };
 
@@ -21,22 +23,54 @@ type ChipProps = {
   spokenLabel?: string;
   role?: 'radio' | 'checkbox' | 'button';
   checked?: boolean;
+  /** Gives it an equal share of a row of that many. Large text makes them fewer. */
+  columns?: number;
   onPress: () => void;
 };
 
-export function Chip({ label, spokenLabel, role = 'button', checked, onPress }: ChipProps): ReactNode {
+function columnStyle(columns: number): ViewStyle {
+  const count = Math.ceil(columns / Math.max(1, PixelRatio.getFontScale()));
+  return {
+    flexGrow: 1,
+    flexBasis: `${100 / (count + 1)}%`,
+    maxWidth: `${100 / count}%`,
+    paddingHorizontal: 0,
+  };
+}
+
+/** A button cannot be checked, so it says in another way that it is the choice made. */
+const chosenButton = (chosen: boolean | undefined): object => ({
+  'aria-current': chosen,
+  accessibilityState: { selected: chosen },
+});
+
+export function Chip({
+  label,
+  spokenLabel,
+  role = 'button',
+  checked,
+  columns,
+  onPress,
+}: ChipProps): ReactNode {
+  const mark = checked ? 'check' : role === 'checkbox' ? 'box' : undefined;
   return (
     <Tappable
       role={role}
       aria-label={spokenLabel}
-      aria-checked={checked}
-      style={[styles.choice, styles.chip, checked && styles.chosen]}
+      {...(role === 'button' ? chosenButton(checked) : { 'aria-checked': checked })}
+      style={[
+        styles.choice,
+        styles.chip,
+        mark && styles.marked,
+        checked && styles.chosen,
+        !!columns && columnStyle(columns),
+      ]}
       onPress={() => {
         tick();
         onPress();
       }}
     >
-      {checked && <Icon name="check" size={14} />}
+      {mark && <Icon name={mark} size={MARK_SIZE} />}
       <Text kind="label">{label}</Text>
     </Tappable>
   );
@@ -45,6 +79,7 @@ export function Chip({ label, spokenLabel, role = 'button', checked, onPress }: 
 type GroupProps<Value> = {
   label: string;
   hideLabel?: boolean;
+  columns?: number;
   choices: readonly Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -53,6 +88,7 @@ type GroupProps<Value> = {
 export function ChipGroup<Value>({
   label,
   hideLabel,
+  columns,
   choices,
   value,
   onChange,
@@ -65,6 +101,7 @@ export function ChipGroup<Value>({
           <Chip
             key={String(choice.value)}
             role="radio"
+            columns={columns}
             label={choice.label}
             checked={choice.value === value}
             onPress={() => onChange(choice.value)}
@@ -96,8 +133,7 @@ export function ChoiceCard({
   return (
     <Tappable
       aria-label={spokenLabel}
-      aria-current={chosen}
-      accessibilityState={{ selected: chosen }}
+      {...chosenButton(chosen)}
       style={[styles.choice, styles.card, chosen && styles.chosen]}
       {...control}
     >
@@ -127,10 +163,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    paddingHorizontal: 10 + (MARK_SIZE + space.xs) / 2,
     paddingVertical: 6,
   },
+  // The mark takes its room from the padding, so that no chip moves when one is chosen.
+  marked: { paddingHorizontal: 10 },
   card: { padding: space.md, gap: space.sm, borderColor: color.control },
   chosen: { borderColor: color.selectedBorder, backgroundColor: color.selected },
 });

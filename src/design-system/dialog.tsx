@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { Button } from './button';
 import { layout } from './layout';
 import { Overlay } from './overlay';
-import { TapShield } from './tap-shield';
+import { absorbRepeatTap, TapShield } from './tap-shield';
 import { Heading, Text } from './text';
 import { color, radius, space } from './tokens';
 
@@ -30,7 +30,13 @@ export function closeDialog(confirmed = false): void {
 /** Resolves to whether the user confirmed. */
 export function openDialog(question: Question): Promise<boolean> {
   closeDialog();
+  absorbRepeatTap();
   return new Promise((resolve) => useDialog.setState({ open: { ...question, resolve } }));
+}
+
+function dismiss(): void {
+  closeDialog();
+  absorbRepeatTap();
 }
 
 export function DialogHost(): ReactNode {
@@ -43,7 +49,13 @@ export function DialogHost(): ReactNode {
       <View
         style={[styles.scrim, { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.md }]}
       >
-        <View style={[layout.column, styles.sheet]}>
+        {/* Not a Pressable, which would take the dialog's first focus. */}
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+        />
+        <View style={[layout.column, styles.sheet]} onAccessibilityEscape={() => closeDialog()}>
           <ScrollView tabIndex={content ? 0 : undefined} contentContainerStyle={layout.stack}>
             <Heading kind="heading">{title}</Heading>
             {!!message && <Text tint={color.secondary}>{message}</Text>}

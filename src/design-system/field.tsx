@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnounced } from './announce';
 import { layout } from './layout';
@@ -21,23 +21,32 @@ export function Field({
   aside,
   hint,
   error,
+  inline,
+  centered,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { inline?: boolean; centered?: boolean; children: ReactNode }): ReactNode {
   const announced = useAnnounced(error);
   const message = error ?? hint;
   return (
-    <View style={styles.field}>
-      <View style={layout.spread}>
-        <Text kind="label">
-          {label}
-          {optional && <Text kind="caption"> optional</Text>}
-        </Text>
-        {aside}
+    <View>
+      <View style={inline ? layout.row : styles.stacked}>
+        <View style={[layout.spread, inline && { minWidth: size.touch * PixelRatio.getFontScale() }]}>
+          <Text kind="label">
+            {label}
+            {optional && <Text kind="caption"> optional</Text>}
+          </Text>
+          {aside}
+        </View>
+        <View style={inline && layout.fill}>{children}</View>
       </View>
-      {children}
       <View {...announced}>
         {!!message && (
-          <Text kind="caption" tint={error ? color.danger : undefined}>
+          <Text
+            kind="caption"
+            centered={centered}
+            tint={error ? color.danger : undefined}
+            style={styles.message}
+          >
             {message}
           </Text>
         )}
@@ -58,7 +67,10 @@ export function Input({ label, invalid, onChange, onBlur, style, ...props }: Inp
       autoComplete="off"
       keyboardAppearance="dark"
       placeholderTextColor={color.quiet}
-      selectionColor={color.primary}
+      // Android paints the selection in exactly this colour, behind light text.
+      selectionColor={Platform.OS === 'android' ? color.selection : color.primary}
+      cursorColor={color.primary}
+      selectionHandleColor={color.primary}
       style={[
         typeStyles.body,
         fieldStyles.box,
@@ -101,6 +113,7 @@ export const fieldStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  stacked: { gap: 6 },
+  message: { marginTop: 6 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

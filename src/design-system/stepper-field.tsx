@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { tick } from '@/infrastructure/haptics';
 
@@ -17,13 +17,14 @@ export function StepperField({ label, hint, error, stepName, onStep, ...input }:
     onStep(direction);
   };
   return (
-    <Field {...{ label, hint, error }}>
+    <Field centered {...{ label, hint, error }}>
       <View style={layout.row}>
         <IconButton icon="minus" label={`${stepName} less`} onPress={() => step(-1)} />
         <Input
           label={label}
           invalid={!!error}
-          selectTextOnFocus
+          // Android selects at the next layout, which in an empty field comes after the first digit.
+          selectTextOnFocus={Platform.OS !== 'android'}
           style={[typeStyles.heading, styles.input]}
           {...input}
         />

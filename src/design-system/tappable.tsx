@@ -13,13 +13,22 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
 };
 
+const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** The space bar and the arrows, which react-native-web leaves out of radios, checkboxes and tabs. */
+function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+  const step = event.key === ' ' ? 0 : ARROW_STEPS[event.key];
+  const control = event.currentTarget;
+  if (step === undefined || event.altKey || event.metaKey || (step !== 0 && control.role === 'checkbox'))
+    return;
+  event.preventDefault();
+  const group = [...control.parentElement!.querySelectorAll<HTMLElement>(`[role=${control.role}]`)];
+  const next = group.at((group.indexOf(control) + step) % group.length)!;
+  next.focus();
+  next.click();
+}
+
 export function Tappable({ style, role = 'button', onPress, ...props }: Props): ReactNode {
-  // react-native-web lets the space bar press buttons only.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress();
-  };
   return (
     <Pressable
       role={role}

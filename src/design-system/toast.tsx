@@ -1,27 +1,38 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import FlashMessage, { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIVE_REGION } from './announce';
 import { typeStyles } from './text';
 import { color, radius, space } from './tokens';
 
-export function showProblem(message: string): void {
-  showMessage({ message, backgroundColor: color.dangerFill, color: color.danger });
-  AccessibilityInfo.announceForAccessibility(message);
+/** Clears the tab bar and the save bar. */
+const BAR_ROOM = 80;
+
+function showToast(options: MessageOptions, borderColor: string): void {
+  showMessage({ ...options, style: [styles.toast, { borderColor }] });
+  AccessibilityInfo.announceForAccessibility(options.message);
 }
 
+// At the top, where an open keyboard cannot cover it.
+export const showProblem = (message: string): void =>
+  showToast({ message, backgroundColor: color.dangerFill, position: 'top', duration: 6000 }, color.danger);
+
+export const showConfirmation = (message: string): void =>
+  showToast({ message, backgroundColor: color.mintFill, duration: 3000 }, color.mint);
+
+export const hideToast = (): void => hideMessage();
+
 export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <View {...LIVE_REGION} style={styles.host}>
       <FlashMessage
         floating
         animated={false}
-        duration={6000}
+        position={{ bottom: bottom + BAR_ROOM }}
         statusBarHeight={top + space.sm}
-        style={styles.toast}
         titleStyle={typeStyles.label}
       />
     </View>
@@ -30,5 +41,5 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  toast: { borderRadius: radius.control, borderWidth: 1, borderColor: color.danger },
+  toast: { minHeight: 0, borderRadius: radius.control, borderWidth: 1 },
 });

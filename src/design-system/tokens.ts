@@ -13,6 +13,7 @@ export const color = {
   control: '#737D89',
   selectedBorder: '#C8CED6',
   primary: '#89CEFF',
+  selection: '#89CEFF55',
   mint: '#58D9BC',
   mintFill: '#123D36',
   danger: '#FF879F',

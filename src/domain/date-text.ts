@@ -5,6 +5,7 @@ import {
   consecutiveDates,
   daysBetween,
   yearOf,
+  type DateRange,
   type IsoDate,
   type IsoMonth,
   type WeekStart,
@@ -22,7 +23,7 @@ const monthAs =
 
 export const fullDate = dateAs('EEEE, MMMM d, yyyy');
 export const shortDate = dateAs('EEE, MMM d, yyyy');
-export const numericDate = dateAs('MMM d, yyyy');
+export const mediumDate = dateAs('MMM d, yyyy');
 export const weekdayAndDate = dateAs('EEE, MMM d');
 export const monthAndDay = dateAs('MMM d');
 export const weekdayName = dateAs('EEEE');
@@ -35,6 +36,13 @@ export const monthAbbreviation = monthAs('MMM');
 /** A page title, which leaves out the year when it is this one. */
 export const dateTitle = (date: IsoDate, today: IsoDate): string =>
   yearOf(date) === yearOf(today) ? dateAs('EEEE, MMMM d')(date) : shortDate(date);
+
+/** "Jan 17 – Feb 13, 2027", which a line may break only after the dash. */
+export function rangeTitle({ first, last }: DateRange): string {
+  const from = yearOf(first) === yearOf(last) ? monthAndDay(first) : mediumDate(first);
+  const parts = first === last ? [mediumDate(last)] : [`${from} –`, mediumDate(last)];
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' ');
+}
 
 /** "today", "tomorrow", a weekday within the week, and otherwise the date. */
 export function dayFromToday(date: IsoDate, today: IsoDate): string {

@@ -1,5 +1,5 @@
 import { isClockTime } from './clock';
-import { numericDate } from './date-text';
+import { mediumDate } from './date-text';
 import { allowedDates, isIsoDate, isWithin, type IsoDate } from './dates';
 import { toSeconds } from './hours';
 import { tidyName } from './names';
@@ -42,7 +42,7 @@ export const dateRule =
     const { first, last } = allowedDates(today);
     if (typed === '') return 'Choose a date.';
     if (isIsoDate(typed) && isWithin(typed, { first, last })) return undefined;
-    return `Choose a date from ${numericDate(first)} to ${numericDate(last)}.`;
+    return `Choose a date from ${mediumDate(first)} to ${mediumDate(last)}.`;
   };
 
 export const timeRule: InputRule = (typed) => (isClockTime(typed) ? undefined : 'Choose a time.');

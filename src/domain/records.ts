@@ -1,5 +1,5 @@
 import type { ClockTime } from './clock';
-import type { IsoDate, WeekStart } from './dates';
+import type { DateRange, IsoDate, WeekStart } from './dates';
 
 export const ALL_SHIFTS = ['off', 'day', 'night', 't24', 'training', 'vacation'] as const;
 export type ShiftCode = (typeof ALL_SHIFTS)[number];
@@ -61,7 +61,12 @@ export type SwapEntry = {
   note?: string;
 };
 
-export type Settings = { morningCutoff: ClockTime; weekStartsOn: WeekStart };
+export type Settings = {
+  morningCutoff: ClockTime;
+  weekStartsOn: WeekStart;
+  /** Any one pay period, from which the others follow. */
+  payPeriod?: DateRange;
+};
 
 /** Everything the user has stored, by storage key. */
 export type Records = {

@@ -69,5 +69,11 @@ export const isSwap: ShapeCheck = (record) =>
   typeof record.isPayback === 'boolean' &&
   isOptionalText(record.note);
 
+const isOptionalRange = (value: unknown): boolean =>
+  value === undefined ||
+  (isFields(value) && isIsoDate(value.first) && isIsoDate(value.last) && value.first <= value.last);
+
 export const isSettings: ShapeCheck = (record) =>
-  isClockTime(record.morningCutoff) && isOneOf([0, 1], record.weekStartsOn);
+  isClockTime(record.morningCutoff) &&
+  isOneOf([0, 1], record.weekStartsOn) &&
+  isOptionalRange(record.payPeriod);

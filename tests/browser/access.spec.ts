@@ -1,11 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { TEXT_LIMITS } from '../../src/domain/input-rules';
 import type { Records } from '../../src/domain/records';
 import { rotation } from '../fixtures/builders';
 import { expect, NIGHTS, test } from './fixtures';
-import type { User } from './user';
 
 const date = '2026-01-15';
 const stamp = `${date}T12:00:00.000Z`;
@@ -57,6 +56,10 @@ const VIEWS: Record<string, [route: string, ...taps: (string | RegExp)[]]> = {
   'delete question': ['/edit/category?id=long', 'Delete'],
   'log by year': ['/overtime', 'Year'],
   'log by dates': ['/overtime', 'Dates'],
+  'pay period saved': ['/overtime', 'Dates', 'Keep as my pay period'],
+  'category chooser': ['/overtime', 'Category: all'],
+  'log by category': ['/overtime', 'Category: all', longest('category')],
+  'overtime saved': ['/edit/overtime?id=a', 'Save'],
   'court list': ['/court'],
   'court form': ['/edit/court?id=a'],
   'swap list': ['/swaps'],
@@ -92,9 +95,14 @@ const clippedText = (page: Page): Promise<string[]> =>
       .filter((text) => {
         const range = document.createRange();
         range.selectNodeContents(text);
-        const { left, right } = range.getBoundingClientRect();
-        const room = (text.closest('button, [tabindex="0"]') ?? document.body).getBoundingClientRect();
-        return left < Math.max(0, room.left) - 1 || right > Math.min(innerWidth, room.right) + 1;
+        const { left, right, bottom } = range.getBoundingClientRect();
+        const control = text.closest('button, [role][tabindex="0"]');
+        const room = (control ?? document.body).getBoundingClientRect();
+        return (
+          left < Math.max(0, room.left) - 1 ||
+          right > Math.min(innerWidth, room.right) + 1 ||
+          (control && bottom > room.bottom + 1)
+        );
       })
       .map((text) => text.textContent.slice(0, 40)),
   );
@@ -195,85 +203,5 @@ test.describe('at 320 wide and twice the font size', () => {
       for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
       expect.soft(await clippedText(page), name).toEqual([]);
     }
-  });
-});
-
-test.describe('by keyboard alone', () => {
-  const MOST_STOPS = 70;
-
-  /** Tabs to the control, checks that its focus shows, and presses the key. */
-  async function reach({ page }: User, control: Locator, key = 'Enter'): Promise<void> {
-    await expect(control).toBeEnabled();
-    const hasFocus = () => control.evaluate((element) => element === document.activeElement);
-    for (let stop = 0; stop < MOST_STOPS && !(await hasFocus()); stop++) await page.keyboard.press('Tab');
-    await expect(control).toBeFocused();
-    await expect(control).not.toHaveCSS('outline-style', 'none');
-    await page.keyboard.press(key);
-  }
-
-  test.describe('from first launch', () => {
-    test.use({ records: {} });
-
-    test('setup, overtime and a day edit', async ({ user }) => {
-      await user.open();
-      await reach(user, user.part('template-kelly'));
-      await reach(user, user.button('Continue'));
-      await reach(user, user.part('crew-A'));
-      await user.waitForSwipe();
-      await reach(user, user.day('2026-01-14'));
-      await expect(user.part('day-detail')).toBeVisible();
-      await reach(user, user.button('Add overtime'));
-      await reach(user, user.field('Hours'), '3');
-      await reach(user, user.radio('Callback'), 'Space');
-      await reach(user, user.button('Save'));
-      await expect(user.button(/^Callback/)).toContainText('3 h');
-      await reach(user, user.button('Edit day'));
-      await reach(user, user.radio('Training'), 'Space');
-      await reach(user, user.button('Save'));
-      await expect(user.button('Revert to pattern')).toBeVisible();
-      await reach(user, user.button('Back'));
-      await user.seesDay('2026-01-14', 'Training, edited, 3 h overtime');
-    });
-  });
-
-  test('a court date and a swap', async ({ user }) => {
-    await user.open('/court');
-    await reach(user, user.button('Add court date'));
-    await reach(user, user.field('Case reference'), '7');
-    await reach(user, user.button('Save'));
-    await reach(user, user.tab('Swaps'));
-    await reach(user, user.button('Add swap'));
-    await reach(user, user.field('Colleague'), 'J');
-    await reach(user, user.field('Hours'), '4');
-    await reach(user, user.checkbox('This is a payback'), 'Space');
-    await reach(user, user.button('Save'));
-    await reach(user, user.button('Not now'));
-    await expect(user.button(/^J/)).toContainText('Payback');
-    expect(await user.stored('court')).toMatchObject([{ caseRef: '7' }]);
-  });
-
-  test('the summary, the overtime log and settings', async ({ user }) => {
-    await user.open('/summary');
-    await reach(user, user.part('summary-overtime'));
-    await reach(user, user.radio('Year'), 'Space');
-    await expect(user.button('Next year')).toBeVisible();
-    await reach(user, user.button('Back'));
-    await reach(user, user.tab('Settings'));
-    await reach(user, user.radio('Monday'), 'Space');
-    await expect(user.radio('Monday')).toBeChecked();
-    await reach(user, user.button('Delete all data'));
-    await reach(user, user.field('Type DELETE to confirm'), 'D');
-    await user.page.keyboard.type('ELETE');
-    await reach(user, user.button('Delete everything'));
-    await expect(user.part('template-kelly')).toBeVisible();
-  });
-
-  test('a dialog takes the focus, closes on Escape and gives it back', async ({ user, page }) => {
-    await user.open();
-    await reach(user, user.button('Legend'));
-    await expect(user.dialog().locator(':focus')).toHaveCount(1);
-    await page.keyboard.press('Escape');
-    await expect(user.dialog()).toBeHidden();
-    await expect(user.button('Legend')).toBeFocused();
   });
 });

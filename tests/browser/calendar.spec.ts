@@ -100,6 +100,51 @@ test('months off screen are hidden from screen readers and the keyboard', async 
   await expect(user.tab('Calendar')).toBeFocused();
 });
 
+test('a tap beside a dialog closes it, but the second half of a double tap does not', async ({
+  user,
+  page,
+}) => {
+  await user.open();
+  await page.clock.pauseAt('2026-01-14T12:10:00-05:00');
+  await user.button('Legend').dblclick();
+  await page.clock.resume();
+  await expect(user.dialog()).toBeVisible();
+  await page.touchscreen.tap(60, 100);
+  await expect(user.dialog()).toBeHidden();
+});
+
+test('a day edited before the calendar begins is opened from Summary', async ({ user }) => {
+  await user.open('/edit/day?date=2025-12-30');
+  await user.radio('Training').tap();
+  await user.save();
+  await user.tab('Summary').tap();
+  await user.press('Previous month');
+  await user.press(/^Tue, Dec 30, 2025/);
+  await expect(user.button('Revert to pattern')).toBeVisible();
+});
+
+test('with reduced motion a swipe ends without a slide', async ({ user, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await user.open();
+  await user.waitForSwipe();
+  await page.clock.pauseAt('2026-01-14T12:10:00-05:00');
+  await swipeByMouse(page, 250, 130);
+  await page.clock.runFor(50);
+  await seesWholeMonth(user, 'February 2026');
+});
+
+test.describe('on a small phone, late in the month', () => {
+  test.use({ now: '2026-05-31T12:00:00-04:00', viewport: { width: 320, height: 640 } });
+
+  test('Today scrolls to today', async ({ user }) => {
+    await user.open();
+    await expect(user.day('2026-05-31')).not.toBeInViewport();
+    await user.press('Next month');
+    await user.press('Today');
+    await expect(user.day('2026-05-31')).toBeInViewport({ ratio: 0.9 });
+  });
+});
+
 test('the year view totals a year and opens a month', async ({ user }) => {
   await user.open();
   await user.press('January 2026');

@@ -55,6 +55,16 @@ test('the browser’s Back from "Swap saved" leaves only the form', async ({ use
   await expect(user.field('Hours')).toHaveValue('10 h 40 min');
 });
 
+test('a colleague is suggested from earlier swaps', async ({ user }) => {
+  await user.open('/swaps');
+  await expect(user.text('No swaps yet.')).toBeVisible();
+  await user.addSwap('They covered me', 'Smith', '12');
+  await user.press('Add swap');
+  await user.fill({ Colleague: 'sm' });
+  await user.press('Smith');
+  await expect(user.field('Colleague')).toHaveValue('Smith');
+});
+
 test.describe('with 300 court dates', () => {
   const dates = Array.from({ length: 300 }, (_, id) => court(`${id}`, { caseRef: `CR-${id}` }));
   test.use({ records: { ...TOURS, court: dates } });

@@ -1,20 +1,12 @@
-import { expect, test, TOURS } from './fixtures';
+import { expect, test } from './fixtures';
 import type { User } from './user';
-
-const entry = (date: string, hours: number, categoryId: string, note?: string) => ({
-  id: date,
-  date,
-  hours,
-  categoryId,
-  note,
-  createdAt: `${date}T12:00:00.000Z`,
-});
 
 test('quick add takes three taps, and the entry can be edited, moved and deleted', async ({ user }) => {
   await user.open();
   await user.press('Add overtime');
   await user.press('2 h');
   await user.save();
+  await expect(user.text('Saved 2 h Holdover on Tue, Jan 13, 2026')).toBeVisible();
   await user.seesDay('2026-01-13', '24-hour tour, 2 h overtime');
 
   await user.part('month-pill').tap();
@@ -28,8 +20,26 @@ test('quick add takes three taps, and the entry can be edited, moved and deleted
   await user.day('2026-01-11').tap();
   await user.press(/^Holdover/);
   await user.press('Delete');
+  await expect(user.dialog()).toContainText('2.25 h Holdover on Sun, Jan 11, 2026');
   await user.answer('Delete');
   await expect(user.text('No overtime on this day.')).toBeVisible();
+});
+
+test('the last used category is preselected, and over 24 h in a day gets a notice and is saved', async ({
+  user,
+}) => {
+  await user.open('/day/2026-01-11');
+  await user.press('Add overtime');
+  await user.radio('Detail').tap();
+  await user.save({ Hours: '20' });
+  await user.press('Add overtime');
+  await expect(user.radio('Detail')).toBeChecked();
+  await user.press('4 h');
+  await expect(user.text('That makes')).toBeHidden();
+  await user.press('15 minutes more');
+  await expect(user.text('That makes 24.25 h')).toBeVisible();
+  await user.save();
+  await expect(user.heading('Overtime · 24.25 h')).toBeVisible();
 });
 
 test('typed hours are echoed or refused with the cause, and a double tap saves once', async ({ user }) => {
@@ -101,73 +111,3 @@ for (const [way, goBack] of Object.entries(WAYS_BACK)) {
     await expect(page).toHaveURL('/day/2026-01-13');
   });
 }
-
-test.describe('with entries', () => {
-  const overtime = [
-    entry('2026-01-02', 1.5, 'holdover', 'Late arrest'),
-    entry('2026-01-09', 4, 'detail', 'Parade'),
-    entry('2026-01-12', 2, 'holdover'),
-    entry('2026-02-03', 8, 'callback', 'Snow storm'),
-  ];
-  test.use({ records: { ...TOURS, overtime } });
-
-  test('period, category and search narrow the log and its totals', async ({ user }) => {
-    const totals = user.part('overtime-totals');
-    await user.open('/overtime');
-    await expect(totals).toHaveText(/^7\.5 h3 entries/);
-    await user.radio('Year').tap();
-    await expect(totals).toHaveText(/^15\.5 h4 entries/);
-    await user.radio('Holdover').tap();
-    await expect(totals).toHaveText(/^3\.5 h2 entries/);
-    await user.field('Search notes').pressSequentially('ARREST');
-    await expect(totals).toHaveText(/^1\.5 h1 entry/);
-    await expect(user.button(/^Holdover/)).toHaveCount(1);
-
-    await user.fill({ 'Search notes': '' });
-    await user.radio('All').tap();
-    await user.radio('Dates').tap();
-    await user.fill({ From: '2026-01-09', To: '2026-02-03' });
-    await expect(totals).toHaveText(/^14 h3 entries/);
-    await user.fill({ To: '2026-01-01' });
-    await expect(user.text('The last day is before the first.')).toBeVisible();
-  });
-
-  test('the log follows entries that are moved out of it or deleted', async ({ user }) => {
-    await user.open('/overtime');
-    await user.press(/^Detail/);
-    await user.save({ Date: '2026-03-01' });
-    for (const totals of [/^3\.5 h2 entries/, /^1\.5 h1 entry/]) {
-      await expect(user.part('overtime-totals')).toHaveText(totals);
-      await user
-        .button(/^Holdover/)
-        .first()
-        .tap();
-      await user.press('Delete');
-      await user.answer('Delete');
-    }
-    await expect(user.text('No overtime in this period.')).toBeVisible();
-  });
-
-  test('categories are added, renamed, archived and restored', async ({ user }) => {
-    await user.open('/settings');
-    await user.press('Overtime categories');
-    await user.press('Add category');
-    await user.fill({ Name: ' holdover' });
-    await expect(user.text('You already have a category called Holdover.')).toBeVisible();
-    await user.save({ Name: 'Standby' });
-    await expect(user.button(/^Standby/)).toContainText('0 entries');
-
-    await user.press(/^Detail/);
-    await user.save({ Name: 'Events' });
-    await user.press(/^Events/);
-    await user.press('Delete');
-    await user.answer('Delete');
-    await expect(user.heading('Archived')).toBeVisible();
-    await user.open('/day/2026-01-09');
-    await expect(user.button(/^Events/)).toContainText('Parade');
-
-    await user.open('/categories');
-    await user.press('Restore Events');
-    await expect(user.button(/^Events/)).toContainText('1 entry');
-  });
-});

@@ -125,6 +125,18 @@ test.describe('first launch', () => {
     await expect(user.button('Day 9, Off')).toBeVisible();
   });
 
+  test('a later cycle start opens at its month, and a change on the same day replaces it', async ({
+    user,
+  }) => {
+    await user.setUp('kelly', '2026-03-10');
+    await user.seesMonth('March 2026');
+    await expect(user.text('begins Tue, Mar 10')).toBeVisible();
+    await user.seesDay('2026-03-09', 'No rotation yet');
+    await user.open('/change-rotation');
+    await user.part('template-pitman').tap();
+    await expect(user.radio(/^Replace it/)).toBeChecked();
+  });
+
   test('a cleared night start blocks the way on', async ({ user }) => {
     await user.part('template-pitman').tap();
     await user.fill({ 'Night shift starts': '' });
@@ -169,6 +181,23 @@ test.describe('changing the rotation', () => {
     await expect(user.button('Undo the latest change')).toBeHidden();
     await user.tab('Calendar').tap();
     await user.seesShifts('..T..T..T');
+  });
+
+  test('takes the place of a later change, after asking', async ({ user }) => {
+    await user.fill({ 'Starting on': '2026-09-01' });
+    await user.press('Continue');
+    await user.part('crew-A').tap();
+    await user.press('Change rotation');
+    await user.part('template-kelly').tap();
+    await user.press('Continue');
+    await user.part('crew-A').tap();
+    await expect(user.dialog()).toContainText('(from Sep 1, 2026)');
+    await user.answer('Replace');
+    await expect(user.heading('Settings')).toBeVisible();
+    expect(await user.stored('rotation')).toMatchObject([
+      { templateId: '24-48' },
+      { templateId: 'kelly', effectiveFrom: '2026-06-10' },
+    ]);
   });
 
   test('replaces a wrong setup', async ({ user }) => {

@@ -24,6 +24,7 @@ test('a failed save keeps the form, and the retry makes one entry and one catego
   await expect(user.text(SAVE_FAILED)).toBeVisible();
   await expect(user.field('Note')).toHaveValue('Storm');
   await user.save();
+  expect(await user.text(SAVE_FAILED).count()).toBe(0);
   expect(await user.stored('overtime')).toMatchObject([{ hours: 3, note: 'Storm' }]);
   expect(await user.stored('categories')).toHaveLength(6);
 });
@@ -114,6 +115,25 @@ test('a corrupt document is set aside, and the user is told once', async ({ user
   await user.seesShifts('T..T');
   await expect(user.text('damaged')).toBeHidden();
   expect(await page.evaluate(() => Object.values(localStorage))).toContain(damaged);
+});
+
+test('a repair does not write over what another tab is saving', async ({ user, page, context }) => {
+  await user.open();
+  const saved = JSON.stringify({ version: 1, data: [overtime('a')] });
+  const saving = page.evaluate(
+    (text) =>
+      navigator.locks.request('police-shift-calendar', async () => {
+        localStorage.setItem('overtime', '{');
+        while (!(await navigator.locks.query()).pending?.length);
+        localStorage.setItem('overtime', text);
+        await new Promise((release) => setTimeout(release, 500));
+      }),
+    saved,
+  );
+  const other = new User(await context.newPage());
+  await other.open();
+  await other.seesDay('2026-01-15', 'Off, 2 h overtime');
+  await saving;
 });
 
 test('a document from a newer version is never written over', async ({ user, page }) => {

@@ -13,7 +13,9 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { overtime } from '../fixtures/builders';
 import {
+  choose,
   day,
   heading,
   launch,
@@ -87,12 +89,50 @@ test('a conflict is spoken as it arises in the court form', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('On duty this day');
 });
 
+test('the log keeps a pay period and filters it by category', async () => {
+  const entries = [
+    overtime('a', { date: '2027-01-04' }),
+    overtime('b', { date: '2027-01-12', hours: 3 }),
+    overtime('c', { date: '2027-01-07', hours: 5, categoryId: 'detail' }),
+  ];
+  await launch({ records: { ...records, overtime: entries }, route: '/overtime' });
+  await choose('Dates');
+  await pick('From', '2026-12-31T12:00');
+  await tap('Keep as my pay period');
+  expect(await stored('settings')).toMatchObject({ payPeriod: { first: '2026-12-31', last: '2027-01-06' } });
+  await tap('Next period');
+  expect(screen.getByTestId('overtime-totals')).toHaveTextContent(/^8 h2 entries/);
+  await tap('Category: all');
+  await choose('Detail');
+  expect(screen.getByTestId('overtime-totals')).toHaveTextContent(/^5 h1 entry/);
+});
+
 describe('the native picker', () => {
   it('reports the local date, and closes itself only where it is a dialog', async () => {
     await launch({ records, route: '/edit/court' });
     await pick('Date', '2027-03-14T23:30');
     expect(screen.getByLabelText('Date')).toHaveTextContent('Sun, Mar 14, 2027');
     expect(nativePicker() === undefined).toBe(Platform.OS === 'android');
+  });
+
+  it('opens at the field’s date, within the allowed dates', async () => {
+    await launch({ records, route: '/edit/court?date=2027-02-03' });
+    await press(screen.getByLabelText('Date'));
+    expect(nativePicker()?.props).toMatchObject({
+      value: new Date(2027, 1, 3, 12),
+      minimumDate: new Date(1970, 0, 1, 12),
+      maximumDate: new Date(2028, 11, 31, 12),
+    });
+  });
+
+  it('opens at the field’s time, on a 24-hour clock', async () => {
+    await launch({ records, route: '/edit/court' });
+    await press(screen.getByLabelText('Time'));
+    expect(nativePicker()?.props).toMatchObject({
+      value: new Date(2027, 0, 15, 9),
+      is24Hour: true,
+      locale: 'en_GB',
+    });
   });
 });
 

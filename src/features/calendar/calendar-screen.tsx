@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TabPage } from '@/components/page';
 import { Button, IconButton } from '@/design-system/button';
 import { openDialog } from '@/design-system/dialog';
-import { space } from '@/design-system/tokens';
+import { LARGE_TEXT_SCALE, space } from '@/design-system/tokens';
+import { dayOfMonth } from '@/domain/dates';
+import { useToday } from '@/store/clock';
 
 import { Legend } from './legend';
 import { MonthCard } from './month-card';
@@ -14,6 +16,14 @@ import { StatusCard } from './status-card';
 export function CalendarScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   const [todayPresses, setTodayPresses] = useState(0);
+  const isList = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  const isLateInMonth = dayOfMonth(useToday()) > 15;
+  // On a small phone the grid's last rows are below the fold.
+  useEffect(() => {
+    if (todayPresses === 0 || isList) return;
+    if (isLateInMonth) page.current?.scrollToEnd({ animated: false });
+    else page.current?.scrollTo({ y: 0, animated: false });
+  }, [todayPresses, isList, isLateInMonth]);
   // The calendar of a fresh setup opens at today.
   useEffect(() => () => showMonth(), []);
 
@@ -37,6 +47,7 @@ export function CalendarScreen(): ReactNode {
       <ScrollView ref={page} contentContainerStyle={styles.page}>
         <StatusCard />
         <MonthCard
+          isList={isList}
           todayPresses={todayPresses}
           onTodayAt={(y) => page.current?.scrollTo({ y, animated: false })}
         />

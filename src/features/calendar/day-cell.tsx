@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { openDay } from '@/components/navigation';
 import { shiftLook } from '@/components/shift-look';
@@ -23,8 +23,8 @@ export function ConflictMark(): ReactNode {
   );
 }
 
-export function EditedMark(): ReactNode {
-  return <View style={styles.edited} />;
+export function EditedMark({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  return <View style={[styles.edited, style]} />;
 }
 
 type Props = DayPresentation & { isToday: boolean; isNarrow: boolean; isSkipped: boolean };
@@ -76,7 +76,7 @@ export const DayCell = memo(function DayCell({
           {hasSwap && <Icon name="swap" size={12} />}
         </View>
       )}
-      {isEdited && <EditedMark />}
+      {isEdited && <EditedMark style={styles.atFoot} />}
     </Tappable>
   );
 });
@@ -85,7 +85,8 @@ export const cellStyles = StyleSheet.create({
   cell: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: 3,
+    paddingTop: 3,
+    paddingBottom: 6,
     borderTopWidth: 1,
     borderLeftWidth: 1,
     borderColor: color.rule,
@@ -110,5 +111,6 @@ const styles = StyleSheet.create({
     marginTop: 1,
   },
   conflict: { paddingHorizontal: space.xs, borderRadius: radius.xs, backgroundColor: color.danger },
-  edited: { width: 16, height: 3, marginTop: space.xxs, borderRadius: 2, backgroundColor: color.mint },
+  atFoot: { position: 'absolute', bottom: 2 },
+  edited: { width: 16, height: 3, borderRadius: 2, backgroundColor: color.mint },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { color, LARGE_TEXT_SCALE, radius, space } from '@/design-system/tokens';
+import { color, radius, space } from '@/design-system/tokens';
 
 import { WeekdayRow } from './month-grid';
 import { MonthHeader } from './month-header';
@@ -9,12 +9,11 @@ import { MonthPager } from './month-pager';
 import { useShownMonth } from './shown-month';
 import { WeekList } from './week-list';
 
-type Props = { todayPresses: number; onTodayAt: (y: number) => void };
+type Props = { isList: boolean; todayPresses: number; onTodayAt: (y: number) => void };
 
-export function MonthCard({ todayPresses, onTodayAt }: Props): ReactNode {
+export function MonthCard({ isList, todayPresses, onTodayAt }: Props): ReactNode {
   const shown = useShownMonth();
   const { month } = shown;
-  const isList = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
   return (
     <>
       <View style={[styles.card, !isList && styles.grow]}>

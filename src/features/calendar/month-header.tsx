@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { openOvertimeLog } from '@/components/navigation';
 import { MonthStepper } from '@/components/period-stepper';
 import { counted } from '@/content/wording';
+import { Icon } from '@/design-system/icon';
 import { Pill } from '@/design-system/pill';
 import { Tappable } from '@/design-system/tappable';
 import { Text } from '@/design-system/text';
@@ -40,6 +41,7 @@ export function MonthHeader({ month, range, show }: ShownMonth): ReactNode {
         onPress={() => openOvertimeLog(month)}
       >
         <Pill text={`${counted(shifts, 'shift')} · ${hoursText(overtime)} overtime`} />
+        <Icon name="forward" size={13} tint={color.mint} />
       </Tappable>
       {records.rotation
         .filter((rotation) => monthOf(firstDayOf(rotation)) === month)
@@ -57,7 +59,10 @@ const styles = StyleSheet.create({
   // The target reaches below the pill, over the weekday names, to be large enough for a thumb.
   pill: {
     minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'center',
+    gap: space.xxs,
     maxWidth: '100%',
     marginBottom: -20,
     paddingBottom: 26,

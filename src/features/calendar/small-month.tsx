@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { shiftLook } from '@/components/shift-look';
 import { counted } from '@/content/wording';
 import { Tappable } from '@/design-system/tappable';
-import { Text, typeStyles } from '@/design-system/text';
+import { Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
 import { monthAbbreviation, monthAndYear } from '@/domain/date-text';
 import { datesOfMonth, dayOfMonth, inWeeks, type IsoMonth } from '@/domain/dates';
-import { ALL_SHIFTS } from '@/domain/records';
 import { effectiveShift, scheduledTotals } from '@/domain/schedule';
 import { useToday } from '@/store/clock';
 import { useRecords, useSchedule } from '@/store/records';
 
 import { showMonth } from './shown-month';
+import { smallDayStyles } from './small-day';
 
 export function SmallMonth({
   month,
@@ -50,7 +49,10 @@ export function SmallMonth({
                 <NativeText
                   key={date}
                   allowFontScaling={false}
-                  style={dayStyles[date === today ? 'today' : (effectiveShift(schedule, date) ?? 'off')]}
+                  style={[
+                    smallDayStyles[effectiveShift(schedule, date) ?? 'off'],
+                    date === today && smallDayStyles.today,
+                  ]}
                 >
                   {dayOfMonth(date)}
                 </NativeText>
@@ -63,22 +65,6 @@ export function SmallMonth({
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', marginTop: 2 },
   firstWeek: { justifyContent: 'flex-end' },
-});
-
-const dayStyle = ({ ink, fill }: { ink: string; fill: string }): TextStyle => ({
-  ...typeStyles.tiny,
-  width: `${100 / 7}%`,
-  lineHeight: 20,
-  letterSpacing: -0.4,
-  textAlign: 'center',
-  color: ink,
-  backgroundColor: fill,
-});
-
-// Made once, because 365 inline styles are slow to draw.
-const dayStyles = StyleSheet.create<Record<string, TextStyle>>({
-  ...Object.fromEntries(ALL_SHIFTS.map((shift) => [shift, dayStyle(shiftLook(shift))])),
-  today: dayStyle({ ink: color.page, fill: color.mint }),
 });

@@ -9,11 +9,13 @@ import { Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 import { datesOfMonth, hasMonth, monthsOfYear, yearOf } from '@/domain/dates';
 import { hoursText } from '@/domain/hours';
+import { ALL_SHIFTS } from '@/domain/records';
 import { calendarRange } from '@/domain/rotation-history';
-import { scheduledTotals } from '@/domain/schedule';
+import { effectiveShift, scheduledTotals } from '@/domain/schedule';
 import { useToday } from '@/store/clock';
 import { useSchedule } from '@/store/records';
 
+import { SmallDayLegend } from './small-day';
 import { SmallMonth } from './small-month';
 
 export function YearScreen(): ReactNode {
@@ -26,7 +28,9 @@ export function YearScreen(): ReactNode {
   const year = Math.min(Math.max(asked, yearOf(range.first)), yearOf(range.last));
   const width = useWindowDimensions().width < 360 ? '47%' : '31%';
   const months = monthsOfYear(year);
-  const { shifts, hours } = scheduledTotals(schedule, months.flatMap(datesOfMonth));
+  const dates = months.flatMap(datesOfMonth);
+  const { shifts, hours } = scheduledTotals(schedule, dates);
+  const shown = new Set(dates.map((date) => effectiveShift(schedule, date)));
   return (
     <PushedPage title="Year">
       <PageBody>
@@ -41,6 +45,7 @@ export function YearScreen(): ReactNode {
             <SmallMonth key={index} month={month} width={width} disabled={!hasMonth(range, month)} />
           ))}
         </View>
+        <SmallDayLegend shifts={ALL_SHIFTS.filter((shift) => shown.has(shift))} />
       </PageBody>
     </PushedPage>
   );

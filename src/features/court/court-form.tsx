@@ -10,6 +10,7 @@ import { COURT_STATUS_NAMES } from '@/content/wording';
 import { useAnnounced } from '@/design-system/announce';
 import { ChipGroup, choicesOf } from '@/design-system/choices';
 import { TextField } from '@/design-system/field';
+import { layout } from '@/design-system/layout';
 import type { CourtSlot } from '@/domain/court';
 import { courtSchema } from '@/domain/form-schemas';
 import { textOrNothing, tidyName } from '@/domain/names';
@@ -63,7 +64,7 @@ export function CourtForm(): ReactNode {
         return (
           <>
             <RecordDateField {...bind('date')} />
-            <View>
+            <View style={layout.stack}>
               <PickerField mode="time" label="Time" {...bind('time')} />
               <LiveConflicts court={court} />
             </View>

@@ -10,12 +10,14 @@ import { TextField } from '@/design-system/field';
 import { layout } from '@/design-system/layout';
 import { StepperField } from '@/design-system/stepper-field';
 import { Alert } from '@/design-system/text';
+import { color } from '@/design-system/tokens';
 import { categoryName, lastUsedCategoryId } from '@/domain/categories';
 import { onDate, withoutRecord } from '@/domain/collections';
+import { shortDate } from '@/domain/date-text';
 import { NEW_CATEGORY, overtimeSchema } from '@/domain/form-schemas';
 import { hoursAsTyped, hoursText, sumHours } from '@/domain/hours';
 import { OVERTIME_HOURS, steppedOvertime } from '@/domain/input-rules';
-import { textOrNothing } from '@/domain/names';
+import { textOrNothing, tidyName } from '@/domain/names';
 import { parseHours } from '@/domain/parse-hours';
 import { useToday } from '@/store/clock';
 import { actions, currentRecords, useRecords } from '@/store/records';
@@ -41,11 +43,20 @@ function HoursFields({ bind, entryId }: { bind: Bind<Values>; entryId: string })
       />
       <View style={layout.wrap}>
         {COMMON_HOURS.map((hours) => (
-          <Chip key={hours} label={hours} spokenLabel={`${hours} h`} onPress={() => field.onChange(hours)} />
+          <Chip
+            key={hours}
+            label={hours}
+            spokenLabel={`${hours} h`}
+            columns={COMMON_HOURS.length}
+            checked={typed === Number(hours)}
+            onPress={() => field.onChange(hours)}
+          />
         ))}
       </View>
       {!field.error && others + typed > OVERTIME_HOURS.max && (
         <Alert
+          kind="label"
+          tint={color.primary}
           message={`That makes ${hoursText(others + typed)} of overtime on this day, which is more than 24. You can still save it.`}
         />
       )}
@@ -75,6 +86,13 @@ export function OvertimeForm(): ReactNode {
     newCategory: '',
     note: stored?.note ?? '',
   };
+  const described = (entry: Values): string => {
+    const category =
+      entry.categoryId === NEW_CATEGORY
+        ? tidyName(entry.newCategory)
+        : categoryName(categories, entry.categoryId);
+    return `${hoursText(parseHours(entry.hours).hours ?? 0)} ${category} on ${shortDate(entry.date)}`;
+  };
   return (
     <RecordForm
       title={stored ? 'Edit overtime' : 'Add overtime'}
@@ -86,9 +104,11 @@ export function OvertimeForm(): ReactNode {
           entry.categoryId === NEW_CATEGORY ? newCategory : undefined,
         )
       }
+      confirmation={(entry) => `Saved ${described(entry)}`}
       removal={
         stored && {
           question: 'Delete this overtime entry?',
+          message: `${described(initialValues)}. This cannot be undone.`,
           remove: () => actions.deleteRecord('overtime', id),
         }
       }

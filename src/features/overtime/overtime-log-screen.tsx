@@ -2,18 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryBreakdown } from '@/components/category-breakdown';
 import { openForm } from '@/components/navigation';
 import { PushedPage } from '@/components/page';
 import { RecordList } from '@/components/record-list';
 import { OvertimeRow } from '@/components/record-rows';
 import { entryCount } from '@/content/wording';
-import { Button } from '@/design-system/button';
-import { ChipGroup } from '@/design-system/choices';
-import { Input } from '@/design-system/field';
+import { IconButton } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
 import { Text } from '@/design-system/text';
-import { categoryName } from '@/domain/categories';
 import { newestFirst } from '@/domain/collections';
 import { monthAndYear } from '@/domain/date-text';
 import { clampMonth, isIsoDate, isWithin, monthOf, plusDays, yearOf } from '@/domain/dates';
@@ -23,27 +19,11 @@ import { recordedRange } from '@/domain/summary';
 import { useToday } from '@/store/clock';
 import { useAllRecords } from '@/store/records';
 
-import { datesOfPeriod, LogPeriodPicker, type LogPeriod } from './log-period';
+import { CategoryBars } from './category-bars';
+import { CategoryFilter, NoteSearch } from './log-filters';
+import { dateIn, datesOfPeriod, type LogPeriod } from './log-period';
 import { MonthBars } from './month-bars';
-
-/** Keeps the typed text to itself, so that a keystroke shows before the list is redrawn. */
-function NoteSearch({ onChange }: { onChange: (search: string) => void }): ReactNode {
-  const [text, setText] = useState('');
-  return (
-    <Input
-      label="Search notes"
-      placeholder="Search notes"
-      inputMode="search"
-      autoCorrect={false}
-      value={text}
-      onChange={(typed) => {
-        setText(typed);
-        // Not a transition: FlashList throws if a row is measured while a shorter list is half drawn.
-        setTimeout(() => onChange(typed));
-      }}
-    />
-  );
-}
+import { PeriodPicker } from './period-picker';
 
 export function OvertimeLogScreen(): ReactNode {
   const records = useAllRecords();
@@ -52,8 +32,8 @@ export function OvertimeLogScreen(): ReactNode {
   const range = useMemo(() => recordedRange(records, today), [records, today]);
   const [period, setPeriod] = useState<LogPeriod>({
     kind: 'month',
-    month: clampMonth(monthOf(isIsoDate(asked) ? asked : today), range),
-    dates: { first: plusDays(today, -13), last: today },
+    date: dateIn(clampMonth(monthOf(isIsoDate(asked) ? asked : today), range), today),
+    typed: records.settings.payPeriod ?? { first: plusDays(today, -13), last: today },
   });
   const [categoryId, setCategoryId] = useState<string>();
   const [search, setSearch] = useState('');
@@ -65,35 +45,38 @@ export function OvertimeLogScreen(): ReactNode {
   );
   const entries = filterOvertime(inPeriod, { categoryId, search });
   const months = overtimeByMonth(entries);
-  const filterIds = new Set([undefined, ...inPeriod.map((entry) => entry.categoryId), categoryId]);
-  const filters = [...filterIds].map((value) => ({
-    value,
-    label: value === undefined ? 'All' : categoryName(records.categories, value),
-  }));
 
   const header = (
     <View style={layout.stack}>
-      <LogPeriodPicker period={period} range={range} today={today} onChange={setPeriod} />
+      <PeriodPicker period={period} range={range} today={today} onChange={setPeriod} />
+      <View style={layout.wrap}>
+        <NoteSearch onChange={setSearch} />
+        <CategoryFilter entries={inPeriod} value={categoryId} onChange={setCategoryId} />
+      </View>
       {dates && (
         <View testID="overtime-totals" style={layout.card}>
           <View accessible style={layout.spread}>
             <Text kind="display">{hoursText(sumHours(entries))}</Text>
             <Text kind="caption">{entryCount(entries.length)}</Text>
           </View>
-          {period.kind === 'year' && <MonthBars year={yearOf(period.month)} months={months} />}
-          <CategoryBreakdown withBars totals={totalsByCategory(entries, records.categories)} />
+          {period.kind === 'year' && <MonthBars year={yearOf(period.date)} months={months} />}
+          {entries.length > 0 && (
+            <View>
+              <CategoryBars totals={totalsByCategory(entries, records.categories)} />
+            </View>
+          )}
         </View>
       )}
-      {filters.length > 1 && (
-        <ChipGroup hideLabel label="Category" choices={filters} value={categoryId} onChange={setCategoryId} />
-      )}
-      <NoteSearch onChange={setSearch} />
     </View>
   );
   const add = (): void =>
     openForm('overtime', { date: !dates || isWithin(today, dates) ? today : dates.first });
+  const emptyHint =
+    inPeriod.length > 0
+      ? 'No entry in this period matches.'
+      : 'No overtime in this period. Tap + to add some.';
   return (
-    <PushedPage title="Overtime" bar={<Button icon="plus" label="Add overtime" onPress={add} />}>
+    <PushedPage title="Overtime" action={<IconButton bare icon="plus" label="Add overtime" onPress={add} />}>
       <RecordList
         Row={OvertimeRow}
         header={header}
@@ -102,7 +85,7 @@ export function OvertimeLogScreen(): ReactNode {
           total: hoursText(month.hours),
           records: month.entries,
         }))}
-        emptyHint={inPeriod.length > 0 ? 'No entry in this period matches.' : 'No overtime in this period.'}
+        emptyHint={dates ? emptyHint : 'Correct the dates to see their overtime.'}
       />
     </PushedPage>
   );

@@ -6,7 +6,6 @@ import { PageBody, PushedPage } from '@/components/page';
 import { reportSave } from '@/components/report-save';
 import { entryCount } from '@/content/wording';
 import { Button } from '@/design-system/button';
-import { layout } from '@/design-system/layout';
 import { CardRow, placeAmong, SectionTitle } from '@/design-system/card-row';
 import { Text } from '@/design-system/text';
 import { categoryUseCount } from '@/domain/categories';
@@ -26,19 +25,18 @@ export function CategoriesScreen(): ReactNode {
           title={name}
           detail={entryCount(categoryUseCount(overtime, id))}
           onPress={isArchived ? undefined : () => openForm('category', { id })}
-          {...placeAmong(index, list)}
-        >
-          {isArchived && (
-            <View style={layout.wrap}>
+          action={
+            isArchived && (
               <Button
                 compact
                 label="Restore"
                 spokenLabel={`Restore ${name}`}
                 onPress={() => reportSave(actions.addCategory(name))}
               />
-            </View>
-          )}
-        </CardRow>
+            )
+          }
+          {...placeAmong(index, list)}
+        />
       ))}
     </View>
   );

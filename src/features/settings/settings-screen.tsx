@@ -12,7 +12,7 @@ import { layout } from '@/design-system/layout';
 import { CardRow, SectionTitle } from '@/design-system/card-row';
 import { Heading, Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
-import { numericDate } from '@/domain/date-text';
+import { mediumDate } from '@/domain/date-text';
 import { plusDays } from '@/domain/dates';
 import type { Rotation } from '@/domain/records';
 import { rotationName } from '@/domain/rotation';
@@ -25,7 +25,7 @@ const WEEK_STARTS = [
 ] as const;
 
 async function undoChange(latest: Rotation): Promise<void> {
-  const message = `${rotationName(latest)}, from ${numericDate(firstDayOf(latest))}, is removed and the rotation before it carries on. Edited days and records are kept.`;
+  const message = `${rotationName(latest)}, from ${mediumDate(firstDayOf(latest))}, is removed and the rotation before it carries on. Edited days and records are kept.`;
   if (await openDialog({ title: 'Undo the latest change?', message, confirm: 'Undo', destructive: true }))
     await reportSave(actions.undoRotationChange(latest.id));
 }
@@ -38,7 +38,7 @@ function Rotations(): ReactNode {
       {history.map((rotation, index) => {
         const next = history[index + 1];
         const dates = joined(
-          [`From ${numericDate(firstDayOf(rotation))}`, next && numericDate(plusDays(firstDayOf(next), -1))],
+          [`From ${mediumDate(firstDayOf(rotation))}`, next && mediumDate(plusDays(firstDayOf(next), -1))],
           ' to ',
         );
         return (

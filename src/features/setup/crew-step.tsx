@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shiftLook } from '@/components/shift-look';
-import { dayLabel, joined, SHIFT_NAMES } from '@/content/wording';
+import { joined, relativeDay, SHIFT_NAMES } from '@/content/wording';
 import { ChoiceCard } from '@/design-system/choices';
 import { Icon } from '@/design-system/icon';
 import { Pill } from '@/design-system/pill';
@@ -10,12 +10,13 @@ import { Text } from '@/design-system/text';
 import { color, space } from '@/design-system/tokens';
 import { monthAndDay, shortDate, weekdayInitial } from '@/domain/date-text';
 import { consecutiveDates, dayOfMonth, laterOf, type IsoDate } from '@/domain/dates';
-import { DAYS_TO_MARK } from '@/domain/find-my-days';
 import type { RotationPlan } from '@/domain/records';
 import { patternShift } from '@/domain/rotation';
 import { crewIndexesByLetter } from '@/domain/templates';
 
 import { firstDayToMark, isDatedChange, planOf, templateOf, type Draft } from './draft';
+
+const TWO_WEEKS = 14;
 
 type Props = {
   draft: Draft;
@@ -33,7 +34,7 @@ export function CrewStep({ draft, cycleStart, matchedCrew, onChoose }: Props): R
       {crewIndexesByLetter(template).map((crewIndex) => {
         const { letter, worksNights } = template.crews[crewIndex]!;
         const plan = planOf(draft, cycleStart, crewIndex);
-        const days = consecutiveDates(first, DAYS_TO_MARK).map((date) => ({
+        const days = consecutiveDates(first, TWO_WEEKS).map((date) => ({
           date,
           shift: patternShift(plan, date),
         }));
@@ -42,7 +43,7 @@ export function CrewStep({ draft, cycleStart, matchedCrew, onChoose }: Props): R
         const isMatch = crewIndex === matchedCrew;
         const next =
           worked[0] &&
-          `Next ${worked[0].shift === 't24' ? 'tour' : worksNights ? 'night' : 'shift'}: ${dayLabel(worked[0].date, draft.today)}`;
+          `Next ${worked[0].shift === 't24' ? 'tour' : worksNights ? 'night' : 'shift'}: ${relativeDay(worked[0].date, draft.today)}`;
         return (
           <ChoiceCard
             key={crewIndex}

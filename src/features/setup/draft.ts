@@ -1,4 +1,4 @@
-import { twelveHoursFrom, type ClockTime } from '@/domain/clock';
+import { isClockTime, twelveHoursFrom, type ClockTime } from '@/domain/clock';
 import { earlierOf, isIsoDate, laterOf, localDateOf, monthOf, type IsoDate } from '@/domain/dates';
 import { hoursAsTyped } from '@/domain/hours';
 import { parseCycleLength } from '@/domain/input-rules';
@@ -6,7 +6,14 @@ import { parseHours } from '@/domain/parse-hours';
 import type { CycleShift, OwnCycle, Rotation, RotationPlan, ShiftTiming, TemplateId } from '@/domain/records';
 import { resolveRotation } from '@/domain/rotation';
 import { firstDayOf } from '@/domain/rotation-history';
-import { CYCLE_LENGTH, ownTemplate, repeatedTo, TEMPLATES, type Template } from '@/domain/templates';
+import {
+  CYCLE_LENGTH,
+  hasNightCrews,
+  ownTemplate,
+  repeatedTo,
+  TEMPLATES,
+  type Template,
+} from '@/domain/templates';
 
 /** Everything entered in the wizard, as typed. */
 export type Draft = {
@@ -79,6 +86,14 @@ function ownCycle(draft: Draft): OwnCycle {
 export const templateOf = (draft: Draft): Template =>
   draft.templateId === 'custom' ? ownTemplate(ownCycle(draft)) : TEMPLATES[draft.templateId!];
 
+/** Where crews work days or nights, the nights start twelve hours from the days. A blank time stays blank. */
+export function startsOf(draft: Draft): Draft['starts'] {
+  const { day, night } = draft.starts;
+  return hasNightCrews(templateOf(draft)) && isClockTime(day) && isClockTime(night)
+    ? { ...draft.starts, night: twelveHoursFrom(day) }
+    : draft.starts;
+}
+
 export const isDatedChange = ({ present, replaces }: Draft): boolean => !!present && !replaces;
 
 /** Marking starts today, or when a rotation that is dated ahead takes effect. */
@@ -97,12 +112,12 @@ export function latestCycleStart({ today, present, replaces }: Draft): IsoDate {
 
 export function planOf(draft: Draft, cycleStart: IsoDate, crewIndex: number): RotationPlan {
   const { cycle, crews } = templateOf(draft);
-  const { day, night, t24 } = draft.starts;
+  const { day, night, t24 } = startsOf(draft);
   const worked = cycle.includes('t24') ? t24 : cycle.includes('day') ? day : night;
   const shared = {
     cycleStart,
     crewIndex,
-    startTime: crews[crewIndex]?.worksNights ? twelveHoursFrom(day) : worked,
+    startTime: crews[crewIndex]?.worksNights ? night : worked,
   };
   return draft.templateId === 'custom'
     ? { templateId: 'custom', custom: ownCycle(draft), ...shared }

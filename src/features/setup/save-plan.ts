@@ -1,6 +1,6 @@
 import { reportSave } from '@/components/report-save';
 import { openDialog } from '@/design-system/dialog';
-import { numericDate } from '@/domain/date-text';
+import { mediumDate } from '@/domain/date-text';
 import type { RotationPlan } from '@/domain/records';
 import { rotationName } from '@/domain/rotation';
 import { displacedBy, firstDayOf } from '@/domain/rotation-history';
@@ -16,7 +16,7 @@ export async function savePlan(
   if (!present) return reportSave(actions.setUp(plan));
   if (replaces) return reportSave(actions.replaceRotation(plan, today));
   const displaced = displacedBy(currentRecords().rotation, effectiveFrom).map(
-    (rotation) => `${rotationName(rotation)} (from ${numericDate(firstDayOf(rotation))})`,
+    (rotation) => `${rotationName(rotation)} (from ${mediumDate(firstDayOf(rotation))})`,
   );
   const agreed =
     displaced.length === 0 ||

@@ -6,16 +6,16 @@ import { Button } from '@/design-system/button';
 import { ChipGroup } from '@/design-system/choices';
 import { Text } from '@/design-system/text';
 import { isClockTime, twelveHoursFrom } from '@/domain/clock';
-import { numericDate } from '@/domain/date-text';
+import { mediumDate } from '@/domain/date-text';
 import { isIsoDate } from '@/domain/dates';
 import { hasNightCrews } from '@/domain/templates';
 
-import { templateOf, type StepProps } from './draft';
+import { startsOf, templateOf, type StepProps } from './draft';
 import { startErrors, timedShifts } from './draft-checks';
 import { FindDays } from './find-days';
 
 function ChangeFields({ draft, change }: StepProps): ReactNode {
-  const from = isIsoDate(draft.effectiveFrom) ? numericDate(draft.effectiveFrom) : 'a date';
+  const from = isIsoDate(draft.effectiveFrom) ? mediumDate(draft.effectiveFrom) : 'a date';
   const choices = [
     { value: false, label: `Starting on ${from}; earlier days stay as they were` },
     { value: true, label: 'Replace it: my setup was wrong' },
@@ -53,10 +53,7 @@ function ChangeFields({ draft, change }: StepProps): ReactNode {
 function TimeFields({ draft, change }: StepProps): ReactNode {
   const template = templateOf(draft);
   const isLinked = hasNightCrews(template);
-  const starts =
-    isLinked && isClockTime(draft.starts.day) && isClockTime(draft.starts.night)
-      ? { ...draft.starts, night: twelveHoursFrom(draft.starts.day) }
-      : draft.starts;
+  const starts = startsOf(draft);
   const setStart = (shift: keyof typeof starts, time: string): void => {
     const linked = isLinked &&
       isClockTime(time) && { [shift === 'day' ? 'night' : 'day']: twelveHoursFrom(time) };

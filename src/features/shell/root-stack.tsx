@@ -14,6 +14,8 @@ import { color } from '@/design-system/tokens';
 import { watchClock } from '@/store/clock';
 import { useRecords, watchRecords } from '@/store/records';
 
+import { KeyboardFocus } from './keyboard-focus';
+
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.page } };
 
 const SCREENS_AFTER_SETUP = [
@@ -72,6 +74,7 @@ function Screens(): ReactNode {
           </Stack.Protected>
         </Stack>
         <RouteDialogs />
+        <KeyboardFocus />
         <ToastHost />
         <TapShield />
       </View>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryBreakdown } from '@/components/category-breakdown';
 import { openDay, openOvertimeLog } from '@/components/navigation';
 import { PageBody, TabPage } from '@/components/page';
 import { MonthStepper } from '@/components/period-stepper';
@@ -59,7 +58,9 @@ export function SummaryScreen(): ReactNode {
             <Icon name="forward" size={16} />
           </View>
           <Total hours={overtime.hours} count={entryCount(overtime.count)} />
-          <CategoryBreakdown totals={overtime.byCategory} />
+          {overtime.byCategory.map(({ id, name, hours }) => (
+            <Figure key={id} label={name} value={hoursText(hours)} />
+          ))}
         </Tappable>
         <View style={layout.card}>
           <Heading>Court</Heading>

@@ -71,7 +71,7 @@ export function SwapForm(): ReactNode {
           <>
             <RecordDateField {...bind('date')} />
             <ChipGroup label="Who covered" choices={DIRECTIONS} {...bind('direction')} />
-            <View>
+            <View style={layout.stack}>
               <TextField label="Colleague" autoCapitalize="words" autoCorrect={false} {...colleague} />
               <View style={layout.wrap}>
                 {suggestColleagues(swaps, colleague.value).map((name) => (

@@ -1,0 +1,48 @@
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { after, SEEDED } from '../../tests/fixtures/builders';
+import { rangeTitle } from './date-text';
+import { isPeriodOf, periodAround } from './pay-period';
+
+const range = (text: string) => ({ first: text.slice(0, 10), last: text.slice(11) });
+
+it.each([
+  ['two weeks', '2027-01-03 2027-01-16', '2027-03-14', '2027-03-14 2027-03-27'],
+  ['two weeks, backwards', '2027-01-03 2027-01-16', '2027-01-02', '2026-12-20 2027-01-02'],
+  ['one day', '2027-01-03 2027-01-03', '2027-05-09', '2027-05-09 2027-05-09'],
+  ['half months', '2027-01-01 2027-01-15', '2027-02-20', '2027-02-16 2027-02-28'],
+  ['half months, from a second half', '2027-04-16 2027-04-30', '2026-12-15', '2026-12-01 2026-12-15'],
+  ['two weeks that end a leap February', '2028-02-16 2028-02-29', '2028-03-01', '2028-03-01 2028-03-14'],
+])('repeats %s', (_, sample, date, expected) => {
+  expect(periodAround(range(sample), date)).toEqual(range(expected));
+});
+
+it('finds the period any number of lengths away, and no other', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 2, max: 56 }),
+      fc.integer({ min: -300, max: 300 }),
+      fc.nat(),
+      (length, turns, day) => {
+        const period = (start: number) => ({
+          first: after('2026-03-04', start),
+          last: after('2026-03-04', start + length - 1),
+        });
+        const expected = period(turns * length);
+        expect(periodAround(period(0), after(expected.first, day % length))).toEqual(expected);
+        expect(isPeriodOf(period(0), expected)).toBe(true);
+        expect(isPeriodOf(period(0), period(turns * length + 1))).toBe(false);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+it.each([
+  ['2027-01-03 2027-01-03', 'Jan 3, 2027'],
+  ['2027-01-17 2027-02-13', 'Jan 17 – Feb 13, 2027'],
+  ['2026-12-20 2027-01-02', 'Dec 20, 2026 – Jan 2, 2027'],
+])('titles %s', (period, title) => {
+  expect(rangeTitle(range(period)).replace(/\s/g, ' ')).toBe(title);
+});

@@ -1,0 +1,2 @@
+/** A phone moves the focus itself. */
+export const KeyboardFocus = (): null => null;
