@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Field, TextField, type FieldProps, type TextValue } from '@/design-system/field';
 import { allowedDates, isIsoDate } from '@/domain/dates';
@@ -23,7 +24,8 @@ export function PickerField({
 }: Props & { mode: 'date' | 'time'; inline?: boolean }): ReactNode {
   const today = useToday();
   return (
-    <Field {...{ label, aside, hint, error, inline }}>
+    // iOS opens its calendar inside the field, which must then have the whole width.
+    <Field {...{ label, aside, hint, error }} inline={inline && Platform.OS !== 'ios'}>
       <PickerInput
         label={label}
         invalid={!!error}

@@ -31,9 +31,19 @@ type StepperProps = {
   isLast: boolean;
   onStep: (step: 1 | -1) => void;
   onTitlePress?: () => void;
+  isExpanded?: boolean;
 };
 
-function Stepper({ unit, title, testID, isFirst, isLast, onStep, onTitlePress }: StepperProps): ReactNode {
+function Stepper({
+  unit,
+  title,
+  testID,
+  isFirst,
+  isLast,
+  onStep,
+  onTitlePress,
+  isExpanded,
+}: StepperProps): ReactNode {
   const announced = useAnnounced(title);
   const text = (
     <Text kind="heading" centered maxFontSizeMultiplier={1.25} testID={testID}>
@@ -45,7 +55,7 @@ function Stepper({ unit, title, testID, isFirst, isLast, onStep, onTitlePress }:
       <IconButton icon="back" label={`Previous ${unit}`} disabled={isFirst} onPress={() => onStep(-1)} />
       <View {...announced} style={layout.fill}>
         {onTitlePress ? (
-          <Tappable style={styles.title} onPress={onTitlePress}>
+          <Tappable aria-expanded={isExpanded} style={styles.title} onPress={onTitlePress}>
             {text}
             <Icon name="down" size={14} />
           </Tappable>
@@ -116,14 +126,14 @@ export function MonthStepper({
   );
 }
 
-type DatesProps = Pick<StepperProps, 'onTitlePress'> & {
+type DatesProps = Pick<StepperProps, 'onTitlePress' | 'isExpanded'> & {
   value: DateRange | undefined;
   range: DateRange;
   /** Gets the day just before or after the dates. */
   onStepTo: (date: IsoDate) => void;
 };
 
-export function DatesStepper({ value, range, onStepTo, onTitlePress }: DatesProps): ReactNode {
+export function DatesStepper({ value, range, onStepTo, ...title }: DatesProps): ReactNode {
   return (
     <Stepper
       unit="period"
@@ -131,7 +141,7 @@ export function DatesStepper({ value, range, onStepTo, onTitlePress }: DatesProp
       isFirst={!value || value.first <= range.first}
       isLast={!value || value.last >= range.last}
       onStep={(step) => value && onStepTo(plusDays(step > 0 ? value.last : value.first, step))}
-      onTitlePress={onTitlePress}
+      {...title}
     />
   );
 }

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   wraps: { flexWrap: 'wrap' },
-  besideAction: { flexGrow: 1, flexShrink: 1 },
+  besideAction: { flexGrow: 1, maxWidth: '100%' },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   tile: {
     width: 38,

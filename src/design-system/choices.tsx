@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { tick } from '@/infrastructure/haptics';
 
@@ -28,8 +28,8 @@ type ChipProps = {
   onPress: () => void;
 };
 
-function columnStyle(columns: number): ViewStyle {
-  const count = Math.ceil(columns / Math.max(1, PixelRatio.getFontScale()));
+function columnStyle(columns: number, fontScale: number): ViewStyle {
+  const count = Math.ceil(columns / Math.max(1, fontScale));
   return {
     flexGrow: 1,
     flexBasis: `${100 / (count + 1)}%`,
@@ -52,6 +52,7 @@ export function Chip({
   columns,
   onPress,
 }: ChipProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const mark = checked ? 'check' : role === 'checkbox' ? 'box' : undefined;
   return (
     <Tappable
@@ -63,7 +64,7 @@ export function Chip({
         styles.chip,
         mark && styles.marked,
         checked && styles.chosen,
-        !!columns && columnStyle(columns),
+        !!columns && columnStyle(columns, fontScale),
       ]}
       onPress={() => {
         tick();

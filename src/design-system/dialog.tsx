@@ -55,7 +55,11 @@ export function DialogHost(): ReactNode {
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismiss}
         />
-        <View style={[layout.column, styles.sheet]} onAccessibilityEscape={() => closeDialog()}>
+        <View
+          collapsable={false}
+          style={[layout.column, styles.sheet]}
+          onAccessibilityEscape={() => closeDialog()}
+        >
           <ScrollView tabIndex={content ? 0 : undefined} contentContainerStyle={layout.stack}>
             <Heading kind="heading">{title}</Heading>
             {!!message && <Text tint={color.secondary}>{message}</Text>}

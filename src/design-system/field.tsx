@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { useAnnounced } from './announce';
 import { layout } from './layout';
 import { Text, typeStyles } from './text';
-import { color, radius, size, space } from './tokens';
+import { color, LARGE_TEXT_SCALE, radius, size, space } from './tokens';
 
 export type FieldProps = {
   label: string;
@@ -26,18 +33,20 @@ export function Field({
   children,
 }: FieldProps & { inline?: boolean; centered?: boolean; children: ReactNode }): ReactNode {
   const announced = useAnnounced(error);
+  const { fontScale } = useWindowDimensions();
+  const isInline = inline && fontScale < LARGE_TEXT_SCALE;
   const message = error ?? hint;
   return (
     <View>
-      <View style={inline ? layout.row : styles.stacked}>
-        <View style={[layout.spread, inline && { minWidth: size.touch * PixelRatio.getFontScale() }]}>
+      <View style={isInline ? layout.row : styles.stacked}>
+        <View style={[layout.spread, isInline && { minWidth: size.touch * fontScale }]}>
           <Text kind="label">
             {label}
             {optional && <Text kind="caption"> optional</Text>}
           </Text>
           {aside}
         </View>
-        <View style={inline && layout.fill}>{children}</View>
+        <View style={isInline && layout.fill}>{children}</View>
       </View>
       <View {...announced}>
         {!!message && (

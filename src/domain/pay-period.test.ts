@@ -13,9 +13,15 @@ it.each([
   ['one day', '2027-01-03 2027-01-03', '2027-05-09', '2027-05-09 2027-05-09'],
   ['half months', '2027-01-01 2027-01-15', '2027-02-20', '2027-02-16 2027-02-28'],
   ['half months, from a second half', '2027-04-16 2027-04-30', '2026-12-15', '2026-12-01 2026-12-15'],
+  ['months', '2027-01-01 2027-01-31', '2027-12-05', '2027-12-01 2027-12-31'],
+  ['four weeks that fill a February', '2027-02-01 2027-02-28', '2027-03-01', '2027-03-01 2027-03-28'],
   ['two weeks that end a leap February', '2028-02-16 2028-02-29', '2028-03-01', '2028-03-01 2028-03-14'],
 ])('repeats %s', (_, sample, date, expected) => {
   expect(periodAround(range(sample), date)).toEqual(range(expected));
+});
+
+it('tells half months from 15 days that happen to start on the 1st', () => {
+  expect(isPeriodOf(range('2026-12-17 2026-12-31'), range('2027-01-01 2027-01-15'))).toBe(false);
 });
 
 it('finds the period any number of lengths away, and no other', () => {

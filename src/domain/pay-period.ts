@@ -9,27 +9,33 @@ import {
   type IsoDate,
 } from './dates';
 
+type Rhythm = (date: IsoDate) => DateRange;
+
 const lengthOf = ({ first, last }: DateRange): number => daysBetween(first, last) + 1;
 
 const isSameRange = (a: DateRange, b: DateRange): boolean => a.first === b.first && a.last === b.last;
 
-function halfMonthAround(date: IsoDate): DateRange {
-  const month = monthOf(date);
-  const { first, last } = monthRange(month);
-  return dayOfMonth(date) <= 15 ? { first, last: `${month}-15` } : { first: `${month}-16`, last };
-}
+const monthAround: Rhythm = (date) => monthRange(monthOf(date));
 
-// 16 to 29 February is also two weeks, which is the commoner pay period.
-const isHalfMonth = (period: DateRange): boolean =>
-  lengthOf(period) !== 14 && isSameRange(period, halfMonthAround(period.first));
+const halfMonthAround: Rhythm = (date) =>
+  dayOfMonth(date) <= 15
+    ? { ...monthAround(date), last: `${monthOf(date)}-15` }
+    : { ...monthAround(date), first: `${monthOf(date)}-16` };
+
+// In February whole weeks can look like a month or its half, and weeks are the commoner pay period.
+const calendarRhythm = (period: DateRange): Rhythm | undefined =>
+  lengthOf(period) % 7 === 0
+    ? undefined
+    : [monthAround, halfMonthAround].find((around) => isSameRange(period, around(period.first)));
 
 /** Of the periods that follow and precede the sample without a gap, the one that holds the date. */
 export function periodAround(sample: DateRange, date: IsoDate): DateRange {
-  if (isHalfMonth(sample)) return halfMonthAround(date);
   const length = lengthOf(sample);
   const first = plusDays(date, -wrap(daysBetween(sample.first, date), length));
-  return { first, last: plusDays(first, length - 1) };
+  return calendarRhythm(sample)?.(date) ?? { first, last: plusDays(first, length - 1) };
 }
 
+/** Whether both lead to the same periods. */
 export const isPeriodOf = (sample: DateRange, period: DateRange): boolean =>
+  calendarRhythm(sample) === calendarRhythm(period) &&
   isSameRange(period, periodAround(sample, period.first));

@@ -197,8 +197,7 @@ test.describe('at 320 wide and twice the font size', () => {
   test('no text clips', async ({ user, page }) => {
     test.slow();
     await doubleFontSize(page);
-    // The year's small months are a picture, which keeps its size.
-    for (const [name, [route, ...taps]] of Object.entries(VIEWS).filter(([view]) => view !== 'year')) {
+    for (const [name, [route, ...taps]] of Object.entries(VIEWS)) {
       await user.open(route);
       for (const tap of taps) await user.button(tap).or(user.radio(tap)).tap();
       expect.soft(await clippedText(page), name).toEqual([]);

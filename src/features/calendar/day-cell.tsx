@@ -84,6 +84,7 @@ export const DayCell = memo(function DayCell({
 export const cellStyles = StyleSheet.create({
   cell: {
     flex: 1,
+    minHeight: 60,
     alignItems: 'center',
     paddingTop: 3,
     paddingBottom: 6,

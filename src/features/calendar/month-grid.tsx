@@ -60,5 +60,5 @@ export const MonthGrid = memo(function MonthGrid({
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingVertical: space.xs },
   weekday: { flex: 1, color: color.secondary },
-  week: { flexGrow: 1, minHeight: 60, flexDirection: 'row', marginLeft: -1 },
+  week: { flexGrow: 1, flexDirection: 'row', marginLeft: -1 },
 });

@@ -14,9 +14,9 @@ const BAR = 2;
 /** A small day has no room for a label, so a shape tells its shift apart where colour cannot. */
 const SHAPES: Record<ShiftCode, TextStyle> = {
   off: {},
-  day: { borderTopWidth: BAR, paddingTop: 0 },
+  day: { borderTopWidth: BAR, paddingTop: 1 },
   night: { borderBottomWidth: BAR },
-  t24: { borderTopWidth: BAR, borderBottomWidth: BAR, paddingTop: 0 },
+  t24: { borderTopWidth: BAR, borderBottomWidth: BAR, paddingTop: 1 },
   training: {
     borderRadius: HEIGHT / 2,
     overflow: 'hidden',
@@ -32,8 +32,7 @@ function dayStyle(shift: ShiftCode): TextStyle {
     ...typeStyles.tiny,
     width: `${100 / 7}%`,
     height: HEIGHT,
-    paddingTop: BAR,
-    lineHeight: HEIGHT - 2 * BAR,
+    paddingTop: BAR + 1,
     letterSpacing: -0.4,
     textAlign: 'center',
     color: ink,

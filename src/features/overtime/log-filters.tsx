@@ -20,7 +20,7 @@ export function NoteSearch({ onChange }: { onChange: (search: string) => void })
     setTimeout(() => onChange(typed));
   };
   return (
-    <View style={{ flexGrow: 1, flexBasis: 150 * fontScale }}>
+    <View style={{ flexGrow: 1, flexBasis: 150 * fontScale, maxWidth: '100%' }}>
       <Input
         label="Search notes"
         placeholder="Search notes"

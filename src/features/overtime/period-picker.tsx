@@ -24,6 +24,7 @@ function DatesPicker({ period, range, today, onChange }: Props): ReactNode {
   const [isEditing, setEditing] = useState(!payPeriod);
   const dates = datesOfPeriod(period, today);
   const shown = dates ?? period.typed;
+  const showsFields = isEditing || !dates;
   const errors = typedErrors(period.typed, today);
   const canKeep = dates && !(payPeriod && isPeriodOf(payPeriod, period.typed));
 
@@ -38,9 +39,10 @@ function DatesPicker({ period, range, today, onChange }: Props): ReactNode {
         value={dates}
         range={range}
         onStepTo={(date) => onChange({ ...period, date })}
+        isExpanded={showsFields}
         onTitlePress={() => setEditing(!isEditing)}
       />
-      {(isEditing || !dates) && (
+      {showsFields && (
         <>
           {(['first', 'last'] as const).map((end) => (
             <PickerField
