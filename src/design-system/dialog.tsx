@@ -23,8 +23,10 @@ const useDialog = create<{ open?: Question & { resolve: (confirmed: boolean) => 
 
 export function closeDialog(confirmed = false): void {
   const { open } = useDialog.getState();
+  if (!open) return;
   useDialog.setState({ open: undefined });
-  open?.resolve(confirmed);
+  absorbRepeatTap();
+  open.resolve(confirmed);
 }
 
 /** Resolves to whether the user confirmed. */
@@ -32,11 +34,6 @@ export function openDialog(question: Question): Promise<boolean> {
   closeDialog();
   absorbRepeatTap();
   return new Promise((resolve) => useDialog.setState({ open: { ...question, resolve } }));
-}
-
-function dismiss(): void {
-  closeDialog();
-  absorbRepeatTap();
 }
 
 export function DialogHost(): ReactNode {
@@ -53,7 +50,7 @@ export function DialogHost(): ReactNode {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={dismiss}
+          onResponderRelease={() => closeDialog()}
         />
         <View
           collapsable={false}

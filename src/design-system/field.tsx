@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -64,7 +64,10 @@ export function Field({
   );
 }
 
-type InputProps = TextValue & { label: string; invalid?: boolean } & Omit<TextInputProps, keyof TextValue>;
+type InputProps = TextValue & { label: string; invalid?: boolean; ref?: Ref<TextInput> } & Omit<
+    TextInputProps,
+    keyof TextValue
+  >;
 
 export function Input({ label, invalid, onChange, onBlur, style, ...props }: InputProps): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { tick } from '@/infrastructure/haptics';
 
@@ -20,14 +20,8 @@ export function StepperField({ label, hint, error, stepName, onStep, ...input }:
     <Field centered {...{ label, hint, error }}>
       <View style={layout.row}>
         <IconButton icon="minus" label={`${stepName} less`} onPress={() => step(-1)} />
-        <Input
-          label={label}
-          invalid={!!error}
-          // Android selects at the next layout, which in an empty field comes after the first digit.
-          selectTextOnFocus={Platform.OS !== 'android'}
-          style={[typeStyles.heading, styles.input]}
-          {...input}
-        />
+        {/* No `selectTextOnFocus`: Android and the web select late, and the next key wipes out the first. */}
+        <Input label={label} invalid={!!error} style={[typeStyles.heading, styles.input]} {...input} />
         <IconButton icon="plus" label={`${stepName} more`} onPress={() => step(1)} />
       </View>
     </Field>

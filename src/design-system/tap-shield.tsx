@@ -9,6 +9,7 @@ const DOUBLE_TAP_MS = 300;
 type Spot = { left: number; top: number };
 
 let lastTouch: Spot | undefined;
+let lifting: ReturnType<typeof setTimeout> | undefined;
 const useShield = create<{ spot?: Spot }>(() => ({}));
 
 /** For the root view's `onStartShouldSetResponderCapture`. It leaves the touch to whatever was touched. */
@@ -20,7 +21,8 @@ export function noteTouch({ nativeEvent }: GestureResponderEvent): false {
 /** Keeps the second half of a double tap from pressing whatever the first half uncovers. */
 export function absorbRepeatTap(): void {
   useShield.setState({ spot: lastTouch });
-  setTimeout(() => useShield.setState({ spot: undefined }), DOUBLE_TAP_MS);
+  clearTimeout(lifting);
+  lifting = setTimeout(() => useShield.setState({ spot: undefined }), DOUBLE_TAP_MS);
 }
 
 export function TapShield(): ReactNode {

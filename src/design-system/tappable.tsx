@@ -25,7 +25,8 @@ function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
   const group = [...control.parentElement!.querySelectorAll<HTMLElement>(`[role=${control.role}]`)];
   const next = group.at((group.indexOf(control) + step) % group.length)!;
   next.focus();
-  next.click();
+  // A choice closes a dialog, so there the arrows only move.
+  if (step === 0 || !control.closest('dialog')) next.click();
 }
 
 export function Tappable({ style, role = 'button', onPress, ...props }: Props): ReactNode {

@@ -9,33 +9,41 @@ import {
   type IsoDate,
 } from './dates';
 
-type Rhythm = (date: IsoDate) => DateRange;
-
-const lengthOf = ({ first, last }: DateRange): number => daysBetween(first, last) + 1;
+/** A number is a length in days. */
+type Rhythm = 'month' | 'half month' | number;
 
 const isSameRange = (a: DateRange, b: DateRange): boolean => a.first === b.first && a.last === b.last;
 
-const monthAround: Rhythm = (date) => monthRange(monthOf(date));
+/** From a day of one month to the eve of that day in the next. */
+function monthAround(date: IsoDate, startDay: number): DateRange {
+  const { first, last } = monthRange(monthOf(plusDays(date, 1 - startDay)));
+  return { first: plusDays(first, startDay - 1), last: plusDays(last, startDay - 1) };
+}
 
-const halfMonthAround: Rhythm = (date) =>
-  dayOfMonth(date) <= 15
-    ? { ...monthAround(date), last: `${monthOf(date)}-15` }
-    : { ...monthAround(date), first: `${monthOf(date)}-16` };
+function halfMonthAround(date: IsoDate): DateRange {
+  const month = monthOf(date);
+  const { first, last } = monthRange(month);
+  return dayOfMonth(date) <= 15 ? { first, last: `${month}-15` } : { first: `${month}-16`, last };
+}
 
-// In February whole weeks can look like a month or its half, and weeks are the commoner pay period.
-const calendarRhythm = (period: DateRange): Rhythm | undefined =>
-  lengthOf(period) % 7 === 0
-    ? undefined
-    : [monthAround, halfMonthAround].find((around) => isSameRange(period, around(period.first)));
+export function rhythmOf(period: DateRange): Rhythm {
+  const days = daysBetween(period.first, period.last) + 1;
+  const startDay = dayOfMonth(period.first);
+  // In February whole weeks can look like a month or its half, and weeks are the commoner pay period.
+  if (days % 7 === 0 || startDay > 28) return days;
+  if (isSameRange(period, monthAround(period.first, startDay))) return 'month';
+  return isSameRange(period, halfMonthAround(period.first)) ? 'half month' : days;
+}
 
 /** Of the periods that follow and precede the sample without a gap, the one that holds the date. */
 export function periodAround(sample: DateRange, date: IsoDate): DateRange {
-  const length = lengthOf(sample);
-  const first = plusDays(date, -wrap(daysBetween(sample.first, date), length));
-  return calendarRhythm(sample)?.(date) ?? { first, last: plusDays(first, length - 1) };
+  const rhythm = rhythmOf(sample);
+  if (rhythm === 'month') return monthAround(date, dayOfMonth(sample.first));
+  if (rhythm === 'half month') return halfMonthAround(date);
+  const first = plusDays(date, -wrap(daysBetween(sample.first, date), rhythm));
+  return { first, last: plusDays(first, rhythm - 1) };
 }
 
 /** Whether both lead to the same periods. */
 export const isPeriodOf = (sample: DateRange, period: DateRange): boolean =>
-  calendarRhythm(sample) === calendarRhythm(period) &&
-  isSameRange(period, periodAround(sample, period.first));
+  rhythmOf(sample) === rhythmOf(period) && isSameRange(period, periodAround(sample, period.first));

@@ -113,6 +113,17 @@ test('a tap beside a dialog closes it, but the second half of a double tap does 
   await expect(user.dialog()).toBeHidden();
 });
 
+test('a double tap on a month of the year opens no day', async ({ user, page }) => {
+  await user.open('/year');
+  await page.clock.pauseAt('2026-01-14T12:10:00-05:00');
+  await page.touchscreen.tap(195, 380);
+  await user.seesMonth('May 2026');
+  await page.touchscreen.tap(195, 380);
+  await page.clock.resume();
+  await user.press('Next month');
+  await user.seesMonth('June 2026');
+});
+
 test('a day edited before the calendar begins is opened from Summary', async ({ user }) => {
   await user.open('/edit/day?date=2025-12-30');
   await user.radio('Training').tap();

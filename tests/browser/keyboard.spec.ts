@@ -91,7 +91,9 @@ test('a pay period, the category filter and categories', async ({ user }) => {
   await reach(user, user.button('4 h'));
   await reach(user, user.button('Save'));
   await reach(user, user.button('Category: all'));
-  await reach(user, user.radio('Holdover'), 'Space');
+  await reach(user, user.radio('All'), 'ArrowRight');
+  await expect(user.radio('Holdover')).toBeFocused();
+  await user.page.keyboard.press('Space');
   await expect(user.button('Category: Holdover')).toBeFocused();
 
   await user.open('/categories');

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { Button, IconButton } from '@/design-system/button';
 import { ChipGroup } from '@/design-system/choices';
@@ -13,15 +13,21 @@ import { useRecords } from '@/store/records';
 /** Keeps the typed text to itself, so that a keystroke shows before the list is redrawn. */
 export function NoteSearch({ onChange }: { onChange: (search: string) => void }): ReactNode {
   const [text, setText] = useState('');
+  const input = useRef<TextInput>(null);
   const { fontScale } = useWindowDimensions();
   const search = (typed: string): void => {
     setText(typed);
     // Not a transition: FlashList throws if a row is measured while a shorter list is half drawn.
     setTimeout(() => onChange(typed));
   };
+  const clear = (): void => {
+    search('');
+    input.current?.focus();
+  };
   return (
     <View style={{ flexGrow: 1, flexBasis: 150 * fontScale, maxWidth: '100%' }}>
       <Input
+        ref={input}
         label="Search notes"
         placeholder="Search notes"
         inputMode="search"
@@ -32,7 +38,7 @@ export function NoteSearch({ onChange }: { onChange: (search: string) => void })
       />
       {text !== '' && (
         <View style={styles.clear}>
-          <IconButton bare icon="close" label="Clear search" onPress={() => search('')} />
+          <IconButton bare icon="close" label="Clear search" onPress={clear} />
         </View>
       )}
     </View>

@@ -3,10 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { PickerField } from '@/components/fields';
 import { DatesStepper, MonthStepper, YearStepper } from '@/components/period-stepper';
 import { reportSave } from '@/components/report-save';
+import { counted } from '@/content/wording';
 import { Button } from '@/design-system/button';
 import { ChipGroup } from '@/design-system/choices';
-import { clampMonth, monthOf, yearOf, type DateRange, type IsoDate, type IsoMonth } from '@/domain/dates';
-import { isPeriodOf } from '@/domain/pay-period';
+import {
+  clampMonth,
+  isWithin,
+  monthOf,
+  yearOf,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from '@/domain/dates';
+import { isPeriodOf, periodAround, rhythmOf } from '@/domain/pay-period';
 import { actions, useRecords } from '@/store/records';
 
 import { dateIn, datesOfPeriod, typedErrors, withTyped, type LogPeriod } from './log-period';
@@ -29,8 +38,9 @@ function DatesPicker({ period, range, today, onChange }: Props): ReactNode {
   const canKeep = dates && !(payPeriod && isPeriodOf(payPeriod, period.typed));
 
   async function keep(): Promise<void> {
-    if (await reportSave(actions.changeSettings({ payPeriod: period.typed }), 'Pay period saved'))
-      setEditing(false);
+    const rhythm = rhythmOf(period.typed);
+    const saved = `Pay period saved: every ${typeof rhythm === 'number' ? counted(rhythm, 'day') : rhythm}`;
+    if (await reportSave(actions.changeSettings({ payPeriod: period.typed }), saved)) setEditing(false);
   }
 
   return (
@@ -38,7 +48,9 @@ function DatesPicker({ period, range, today, onChange }: Props): ReactNode {
       <DatesStepper
         value={dates}
         range={range}
-        onStepTo={(date) => onChange({ ...period, date })}
+        onStepTo={(date) =>
+          onChange({ ...period, date: isWithin(today, periodAround(period.typed, date)) ? today : date })
+        }
         isExpanded={showsFields}
         onTitlePress={() => setEditing(!isEditing)}
       />

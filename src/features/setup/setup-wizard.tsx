@@ -8,6 +8,7 @@ import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useAnnounced } from '@/design-system/announce';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
+import { absorbRepeatTap } from '@/design-system/tap-shield';
 import { Alert, Heading, Text } from '@/design-system/text';
 import { color } from '@/design-system/tokens';
 import type { RotationPlan } from '@/domain/records';
@@ -60,6 +61,7 @@ export function SetupWizard(): ReactNode {
   const chooseTemplate = (templateId: Draft['templateId']): void =>
     change({ templateId, ...(templateId !== draft.templateId && { crewIndex: undefined }) });
   const show = (next: Page): void => {
+    absorbRepeatTap();
     setRefused(false);
     setPage(next);
   };

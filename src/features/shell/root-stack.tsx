@@ -8,7 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import { closeDialog, DialogHost } from '@/design-system/dialog';
 import { useFontsSettled } from '@/design-system/fonts';
 import { layout } from '@/design-system/layout';
-import { noteTouch, TapShield } from '@/design-system/tap-shield';
+import { absorbRepeatTap, noteTouch, TapShield } from '@/design-system/tap-shield';
 import { ToastHost } from '@/design-system/toast';
 import { color } from '@/design-system/tokens';
 import { watchClock } from '@/store/clock';
@@ -73,18 +73,28 @@ function Screens(): ReactNode {
             <Stack.Screen name="setup" />
           </Stack.Protected>
         </Stack>
-        <RouteDialogs />
+        <AboveScreens />
         <KeyboardFocus />
-        <ToastHost />
-        <TapShield />
       </View>
     </ThemeProvider>
   );
 }
 
-/** A dialog belongs to the screen that opened it, which a browser's Back button can take away. */
-function RouteDialogs(): ReactNode {
+function AboveScreens(): ReactNode {
   const pathname = usePathname();
-  useEffect(() => () => closeDialog(), [pathname]);
-  return <DialogHost />;
+  useEffect(
+    () => () => {
+      // A dialog belongs to the screen that opened it, which a browser's Back button can take away.
+      closeDialog();
+      absorbRepeatTap();
+    },
+    [pathname],
+  );
+  return (
+    <>
+      <DialogHost />
+      <ToastHost />
+      <TapShield />
+    </>
+  );
 }
