@@ -8,10 +8,10 @@ import { Text } from '@/design-system/text';
 import { formErrors } from '@/domain/form-schemas';
 import type { SaveResult } from '@/store/records-store';
 
+import { LeaveGuard } from './leave-guard';
 import { goBack } from './navigation';
 import { PageBody, PushedPage } from './page';
 import { reportSave } from './report-save';
-import { useLeaveGuard } from './use-leave-guard';
 
 type Binding<Value> = { value: Value; onChange: (value: Value) => void; onBlur: () => void; error?: string };
 export type Bind<Values> = <Name extends keyof Values & string>(name: Name) => Binding<Values[Name]>;
@@ -43,6 +43,7 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   } = props;
   const [initialValues] = useState(props.initialValues);
   const isBusy = useRef(false);
+  const isDone = useRef(false);
   const { values, touched, dirty, setFieldValue, setFieldTouched } = useFormik<Values>({
     initialValues,
     validateOnChange: false,
@@ -51,7 +52,6 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   });
   // formik's own errors come a render after the values, which would leave Save open on a wrong form.
   const errors = formErrors(schema, values);
-  const leaveUnasked = useLeaveGuard(dirty && !destructive);
 
   function submit(entered: Values): Promise<void> {
     return commit(
@@ -64,7 +64,8 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   async function commit(write: () => Promise<SaveResult>, leave: () => void, done?: string): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-    if (await reportSave(write(), done)) leaveUnasked(leave);
+    isDone.current = await reportSave(write(), done);
+    if (isDone.current) leave();
     else isBusy.current = false;
   }
 
@@ -106,6 +107,7 @@ export function RecordForm<Values extends FormikValues>(props: Props<Values>): R
   );
   return (
     <PushedPage title={title} bar={bar}>
+      <LeaveGuard hasUnsavedInput={dirty && !destructive} isDone={isDone} />
       <PageBody>
         {children(bind)}
         {removal && (

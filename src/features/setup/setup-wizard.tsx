@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
+import { LeaveGuard } from '@/components/leave-guard';
 import { goBack } from '@/components/navigation';
 import { PageBody, PageFrame } from '@/components/page';
-import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useAnnounced } from '@/design-system/announce';
 import { Button } from '@/design-system/button';
 import { layout } from '@/design-system/layout';
@@ -40,6 +40,7 @@ export function SetupWizard(): ReactNode {
   const [page, setPage] = useState<Page>('template');
   const [wasRefused, setRefused] = useState(false);
   const isSaving = useRef(false);
+  const isDone = useRef(false);
 
   const isOwn = draft.templateId === 'custom';
   const outcome = page === 'start' || page === 'crew' ? startOutcome(draft) : undefined;
@@ -68,10 +69,6 @@ export function SetupWizard(): ReactNode {
 
   const stepBack = previous && (() => show(previous));
   const isChange = !!draft.present;
-  const leaveUnasked = useLeaveGuard(
-    isChange && hasInput(draft, firstDraft),
-    isChange ? stepBack : undefined,
-  );
 
   // At first launch no screen lies beneath, so Android's Back would close the app past the guard.
   useFocusEffect(() => {
@@ -86,9 +83,10 @@ export function SetupWizard(): ReactNode {
   async function finish(plan: RotationPlan): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    isSaving.current = await savePlan(draft, plan);
+    isDone.current = await savePlan(draft, plan);
+    isSaving.current = isDone.current;
     // At first launch the saved rotation itself opens the calendar.
-    if (isSaving.current && isChange) leaveUnasked(goBack);
+    if (isDone.current && isChange) goBack();
   }
 
   const bar = (previous || isChange) && (
@@ -112,6 +110,9 @@ export function SetupWizard(): ReactNode {
   );
   return (
     <PageFrame bar={bar}>
+      {isChange && (
+        <LeaveGuard hasUnsavedInput={hasInput(draft, firstDraft)} stepBack={stepBack} isDone={isDone} />
+      )}
       <View {...announced}>
         <StepProgress step={PAGES[page].step} />
       </View>

@@ -1,20 +1,25 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, type RefObject } from 'react';
 import { Platform } from 'react-native';
 
 import { openDialog } from '@/design-system/dialog';
 
-/**
- * Asks before unsaved input is left behind. While there is a `stepBack`, going back takes it instead.
- * Returns the way to leave without being asked.
- */
-export function useLeaveGuard(hasUnsavedInput: boolean, stepBack?: () => void): (leave: () => void) => void {
+type Props = {
+  hasUnsavedInput: boolean;
+  /** While there is one, going back takes it instead. */
+  stepBack?: () => void;
+  /** Set it to leave without being asked. */
+  isDone: RefObject<boolean>;
+};
+
+/** Asks before unsaved input is left behind. As a hook it would draw its form again whenever it changed. */
+export function LeaveGuard({ hasUnsavedInput, stepBack, isDone }: Props): null {
   const navigation = useNavigation();
-  const [exit, setExit] = useState<{ leave: () => void }>();
-  const isGuarded = (hasUnsavedInput || !!stepBack) && !exit;
+  const isGuarded = hasUnsavedInput || !!stepBack;
 
   usePreventRemove(isGuarded, async ({ data }) => {
+    if (isDone.current) return navigation.dispatch(data.action);
     if (stepBack) return stepBack();
     const discard = await openDialog({
       title: 'Discard changes?',
@@ -28,9 +33,12 @@ export function useLeaveGuard(hasUnsavedInput: boolean, stepBack?: () => void): 
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !isGuarded) return;
-    const ask = (event: Event): void => event.preventDefault();
+    const ask = (event: Event): void => {
+      if (!isDone.current) event.preventDefault();
+    };
     // The router lets the browser's Back button past `usePreventRemove`, so it is turned into our own Back.
     const askOnBack = (event: NavigateEvent): void => {
+      if (isDone.current) return;
       if (event.navigationType !== 'traverse' || !event.cancelable || !navigation.isFocused()) return;
       event.preventDefault();
       navigation.goBack();
@@ -41,10 +49,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean, stepBack?: () => void): 
       window.removeEventListener('beforeunload', ask);
       window.navigation?.removeEventListener('navigate', askOnBack);
     };
-  }, [isGuarded, navigation]);
+  }, [isGuarded, isDone, navigation]);
 
-  // Leaving waits for the render that lifts the guard.
-  const leaveNow = useEffectEvent(() => exit?.leave());
-  useLayoutEffect(() => void leaveNow(), [exit]);
-  return (leave) => setExit({ leave });
+  return null;
 }
