@@ -15,7 +15,7 @@ const page = await browser.newPage({ viewport: { width: 390, height: 844 }, stor
 await page.clock.setFixedTime(`${TODAY}T03:00:00`);
 for (const [name, route] of Object.entries(ROUTES)) {
   await page.goto(site.origin + route, { waitUntil: 'networkidle' });
-  await page.getByRole('heading', { level: 1 }).waitFor();
+  await page.getByRole('heading', { level: name === 'overtime' ? 2 : 1 }).waitFor();
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 await browser.close();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { placeAmong, SectionTitle, type RowPlace } from '@/design-system/card-row';
@@ -16,6 +16,8 @@ type Props<Item> = {
   groups: RecordGroup<Item>[];
   Row: ComponentType<RowPlace & { record: Item; showDate: boolean }>;
   header?: ReactElement;
+  /** Opens the screen without waiting for the rows, which follow at once. */
+  headerFirst?: boolean;
   emptyHint: string;
 };
 
@@ -23,10 +25,12 @@ export function RecordList<Item extends { id: string }>({
   groups,
   Row,
   header,
+  headerFirst,
   emptyHint,
 }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Line<Item>>>(null);
   useFieldAboveKeyboard(() => list.current?.getNativeScrollRef(), { toTop: true });
+  const showsRows = useDeferredValue(true, !headerFirst);
   const lines = groups
     .filter(({ records }) => records.length > 0)
     .flatMap((group): Line<Item>[] => [
@@ -36,7 +40,7 @@ export function RecordList<Item extends { id: string }>({
   return (
     <ListHost>
       <FlashList
-        data={lines}
+        data={showsRows ? lines : []}
         ref={list}
         {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.content}
@@ -50,9 +54,11 @@ export function RecordList<Item extends { id: string }>({
         CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <Text centered tint={color.quiet} style={styles.hint}>
-            {emptyHint}
-          </Text>
+          lines.length > 0 ? null : (
+            <Text centered tint={color.quiet} style={styles.hint}>
+              {emptyHint}
+            </Text>
+          )
         }
         renderItem={({ item }) =>
           'group' in item ? (

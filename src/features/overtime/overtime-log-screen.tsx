@@ -79,6 +79,7 @@ export function OvertimeLogScreen(): ReactNode {
     <PushedPage title="Overtime" action={<IconButton bare icon="plus" label="Add overtime" onPress={add} />}>
       <RecordList
         Row={OvertimeRow}
+        headerFirst
         header={header}
         groups={months.map((month) => ({
           title: monthAndYear(month.month),
