@@ -34,7 +34,7 @@ export function DayForm(): ReactNode {
           <Text>
             {shortDate(date)} · Pattern: {shiftName(day.pattern)}
           </Text>
-          <ChipGroup label="Shift" choices={SHIFTS} {...bind('shift')} />
+          <ChipGroup label="Shift" columns={2} choices={SHIFTS} {...bind('shift')} />
           <TextField
             optional
             label="Label"
