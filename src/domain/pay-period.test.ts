@@ -29,7 +29,8 @@ it('tells half months from 15 days that happen to start on the 1st', () => {
 it('finds the period any number of lengths away, and no other', () => {
   fc.assert(
     fc.property(
-      fc.integer({ min: 2, max: 12 }),
+      // 31 days from 4 March are a month.
+      fc.integer({ min: 2, max: 56 }).filter((length) => length !== 31),
       fc.integer({ min: -300, max: 300 }),
       fc.nat(),
       (length, turns, day) => {
@@ -39,7 +40,10 @@ it('finds the period any number of lengths away, and no other', () => {
         });
         const expected = period(turns * length);
         expect(periodAround(period(0), after(expected.first, day % length))).toEqual(expected);
-        expect(isPeriodOf(period(0), expected)).toBe(true);
+        const [from, next] = [expected.first, after(expected.last, 1)].map((date) => Number(date.slice(8)));
+        const isMonth = length > 28 && length <= 31 && from === next && from! <= 28;
+        const isHalfMonth = [13, 15, 16].includes(length) && ['1 16', '16 1'].includes(`${from} ${next}`);
+        expect(isPeriodOf(period(0), expected)).toBe(!isMonth && !isHalfMonth);
         expect(isPeriodOf(period(0), period(turns * length + 1))).toBe(false);
       },
     ),
