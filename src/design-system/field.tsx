@@ -9,9 +9,10 @@ import {
 } from 'react-native';
 
 import { useAnnounced } from './announce';
+import { useLargeText } from './large-text';
 import { layout } from './layout';
 import { Text, typeStyles } from './text';
-import { color, LARGE_TEXT_SCALE, radius, size, space } from './tokens';
+import { color, radius, size, space } from './tokens';
 
 export type FieldProps = {
   label: string;
@@ -34,7 +35,7 @@ export function Field({
 }: FieldProps & { inline?: boolean; centered?: boolean; children: ReactNode }): ReactNode {
   const announced = useAnnounced(error);
   const { fontScale } = useWindowDimensions();
-  const isInline = inline && fontScale < LARGE_TEXT_SCALE;
+  const isInline = !useLargeText() && inline;
   const message = error ?? hint;
   return (
     <View>

@@ -24,6 +24,3 @@ export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } a
 export const radius = { xs: 8, sm: 12, control: 18, card: 26, sheet: 30 } as const;
 export const size = { touch: 48, button: 56, content: 600 } as const;
 export const SLIDE_MS = 220;
-
-/** From this font scale on, a month no longer fits a grid. */
-export const LARGE_TEXT_SCALE = 1.4;

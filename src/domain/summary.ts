@@ -1,6 +1,14 @@
 import { inMonth } from './collections';
 import { isAppearance, isInConflict } from './court';
-import { datesOfMonth, monthRange, type DateRange, type IsoDate, type IsoMonth } from './dates';
+import {
+  datesOfMonth,
+  earlierOf,
+  laterOf,
+  monthRange,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from './dates';
 import { sumHours } from './hours';
 import { totalsByCategory, type CategoryTotal } from './overtime';
 import type { Records } from './records';
@@ -50,8 +58,8 @@ export function recordedRange(records: Records, today: IsoDate): DateRange {
     Object.values(records.overrides),
   ]) {
     for (const { date } of dated) {
-      if (date < first) first = date;
-      if (date > last) last = date;
+      first = earlierOf(first, date);
+      last = laterOf(last, date);
     }
   }
   return { first, last };

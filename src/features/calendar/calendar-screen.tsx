@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { TabPage } from '@/components/page';
 import { Button, IconButton } from '@/design-system/button';
 import { openDialog } from '@/design-system/dialog';
-import { LARGE_TEXT_SCALE, space } from '@/design-system/tokens';
+import { useLargeText } from '@/design-system/large-text';
+import { space } from '@/design-system/tokens';
 import { dayOfMonth } from '@/domain/dates';
 import { useToday } from '@/store/clock';
 
@@ -16,7 +17,7 @@ import { StatusCard } from './status-card';
 export function CalendarScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   const [todayPresses, setTodayPresses] = useState(0);
-  const isList = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  const isList = useLargeText();
   const isLateInMonth = dayOfMonth(useToday()) > 15;
   // On a small phone the grid's last rows are below the fold.
   useEffect(() => {

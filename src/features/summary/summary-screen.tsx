@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CategoryFigures } from '@/components/category-figures';
 import { openDay, openOvertimeLog } from '@/components/navigation';
 import { PageBody, TabPage } from '@/components/page';
 import { MonthStepper } from '@/components/period-stepper';
@@ -58,9 +59,7 @@ export function SummaryScreen(): ReactNode {
             <Icon name="forward" size={16} />
           </View>
           <Total hours={overtime.hours} count={entryCount(overtime.count)} />
-          {overtime.byCategory.map(({ id, name, hours }) => (
-            <Figure key={id} label={name} value={hoursText(hours)} />
-          ))}
+          <CategoryFigures totals={overtime.byCategory} />
         </Tappable>
         <View style={layout.card}>
           <Heading>Court</Heading>
